@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './limits';
+export * from './schemas';
+export * from './text';
+export * from './time';
