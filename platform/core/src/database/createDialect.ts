@@ -1,0 +1,53 @@
+import { Mutex } from 'async-mutex';
+import type { SqlExecutor, SqlValue } from '../services';
+import {
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+  type Driver,
+} from './kysely.cjs';
+
+const createDriver = (executor: SqlExecutor): Driver => {
+  // Keeps other callers' statements out of an open transaction. Not reentrant.
+  const mutex = new Mutex();
+
+  const connection: DatabaseConnection = {
+    executeQuery: async <Row>({ sql, parameters }: CompiledQuery) => ({
+      rows: (await executor.execute(sql, parameters as SqlValue[])) as Row[],
+    }),
+    streamQuery: () => {
+      throw new Error('SqlExecutor does not support streaming queries');
+    },
+  };
+
+  const executeStatement = async (sql: string): Promise<void> => {
+    await executor.execute(sql, []);
+  };
+
+  return {
+    init: async () => {
+      await executor.open();
+      await executeStatement('PRAGMA foreign_keys = ON');
+      await executeStatement('PRAGMA secure_delete = ON');
+    },
+    acquireConnection: async () => {
+      await mutex.acquire();
+      return connection;
+    },
+    releaseConnection: async () => mutex.release(),
+    beginTransaction: () => executeStatement('BEGIN'),
+    commitTransaction: () => executeStatement('COMMIT'),
+    rollbackTransaction: () => executeStatement('ROLLBACK'),
+    destroy: () => mutex.runExclusive(() => executor.close()),
+  };
+};
+
+export const createDialect = (executor: SqlExecutor): Dialect => ({
+  createAdapter: () => new SqliteAdapter(),
+  createDriver: () => createDriver(executor),
+  createIntrospector: (database) => new SqliteIntrospector(database),
+  createQueryCompiler: () => new SqliteQueryCompiler(),
+});

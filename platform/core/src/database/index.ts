@@ -1,0 +1,6 @@
+export * from './batches';
+export * from './columns';
+export { sql } from './kysely.cjs';
+export * from './openDatabase';
+export { DatabaseVersionError } from './runMigrations';
+export type * from './tables';

@@ -1,0 +1,4 @@
+export * from './avatars';
+export * from './mutations';
+export * from './queries';
+export * from './search';

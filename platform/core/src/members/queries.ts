@@ -1,0 +1,37 @@
+import type { Member } from '@withal/common';
+import { sql, type Database, type Tables } from '../database';
+
+type MemberRow = Tables['members'] & { groupIds: string | null };
+
+const toMember = (row: MemberRow): Member => ({
+  ...row,
+  groupIds: row.groupIds?.split(',') ?? [],
+  isDormant: row.isDormant === 1,
+  isDemo: row.isDemo === 1,
+});
+
+const selectMembers = (database: Database) =>
+  database
+    .selectFrom('members')
+    .selectAll()
+    .select(
+      sql<
+        string | null
+      >`(SELECT group_concat(groupId) FROM memberGroups WHERE memberId = members.id)`.as(
+        'groupIds',
+      ),
+    );
+
+/** Lists every member, archived ones included, in no particular order. */
+export const listMembers = async (database: Database): Promise<Member[]> =>
+  (await selectMembers(database).execute()).map(toMember);
+
+export const findMember = async (
+  database: Database,
+  memberId: string,
+): Promise<Member | null> => {
+  const row = await selectMembers(database)
+    .where('id', '=', memberId)
+    .executeTakeFirst();
+  return row ? toMember(row) : null;
+};

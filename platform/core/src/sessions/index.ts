@@ -1,0 +1,4 @@
+export * from './fronting';
+export * from './lanes';
+export * from './queries';
+export * from './undo';

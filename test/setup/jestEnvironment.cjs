@@ -1,0 +1,13 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
+
+const canvasKit = initializeCanvasKit();
+
+module.exports = class extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.CanvasKit = await canvasKit;
+    // Jest gives tests a copy of process.env; only the original changes Date.
+    this.global.hostEnvironment = process.env;
+  }
+};
