@@ -4,6 +4,7 @@ import { countCodePoints, sanitizeText } from '../text';
 import {
   createOptionalTextSchema,
   idListSchema,
+  idSchema,
   recordShape,
   timestampSchema,
 } from './fields';
@@ -31,6 +32,20 @@ export const noteSchema = noteInputSchema.extend({
   purgeAt: timestampSchema.nullable(),
 });
 
+/** The editor's unsaved fields. Blank and over-long text are both valid. */
+export const noteDraftInputSchema = noteInputSchema.extend({
+  title: z.string().overwrite(sanitizeText),
+  body: z.string().overwrite(sanitizeText),
+});
+
+export const noteDraftSchema = noteDraftInputSchema.extend({
+  /** Null for the draft of a note that has never been saved. */
+  noteId: idSchema.nullable(),
+  updatedAt: timestampSchema,
+});
+
 export type Mood = (typeof MOODS)[number];
 export type NoteInput = z.input<typeof noteInputSchema>;
 export type Note = z.infer<typeof noteSchema>;
+export type NoteDraftInput = z.input<typeof noteDraftInputSchema>;
+export type NoteDraft = z.infer<typeof noteDraftSchema>;

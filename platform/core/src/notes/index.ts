@@ -1,0 +1,4 @@
+export * from './drafts';
+export * from './mutations';
+export * from './queries';
+export * from './search';
