@@ -1,0 +1,86 @@
+export const MEMBER_TEMPLATES = [
+  { name: 'Wren', emoji: '🌿', pronouns: 'they/them', role: 'Host' },
+  { name: 'Juno', emoji: '🌙', pronouns: 'she/her', role: 'Caretaker' },
+  { name: 'Ash', emoji: '🦊', pronouns: 'he/him', role: 'Protector' },
+  { name: 'Pip', emoji: '🐝', pronouns: 'she/they', role: 'Little' },
+  { name: 'Marlo', emoji: null, pronouns: 'he/they', role: 'Planner' },
+  { name: 'Iris', emoji: '🎨', pronouns: 'she/her', role: 'Artist' },
+  { name: 'Sol', emoji: null, pronouns: 'any', role: 'Social' },
+  { name: 'Bo', emoji: '🐢', pronouns: 'he/him', role: 'Little' },
+  { name: 'Émile', emoji: '📚', pronouns: 'he/him', role: 'Student' },
+  { name: 'Kit', emoji: '🐈', pronouns: 'xe/xem', role: null },
+  { name: 'Noor', emoji: '🕯️', pronouns: 'she/her', role: 'Peacemaker' },
+  { name: 'The Quiet One', emoji: null, pronouns: null, role: null },
+  { name: 'Thea', emoji: '🌊', pronouns: 'she/her', role: 'Gatekeeper' },
+  { name: 'Rowan', emoji: '🍂', pronouns: 'they/he', role: 'Protector' },
+  { name: 'ひかり', emoji: '🌸', pronouns: 'she/her', role: null },
+  { name: 'Dex', emoji: '🎧', pronouns: 'he/him', role: 'Night owl' },
+  { name: 'Inner Critic', emoji: null, pronouns: null, role: 'Manager' },
+  { name: 'Zoë', emoji: '🛼', pronouns: 'she/they', role: 'Teen' },
+  { name: 'Cass', emoji: '🔥', pronouns: 'they/them', role: 'Firefighter' },
+  { name: 'Otto', emoji: '🧭', pronouns: 'he/him', role: 'Driver' },
+  { name: 'Lumi', emoji: '❄️', pronouns: 'it/its', role: 'Observer' },
+  { name: 'Fern', emoji: '🌱', pronouns: 'fae/faer', role: 'Gardener' },
+  { name: 'Søren', emoji: null, pronouns: 'he/him', role: 'Archivist' },
+  { name: 'Hazel', emoji: '🧶', pronouns: 'she/her', role: 'Caretaker' },
+  { name: 'Vale', emoji: '🦉', pronouns: 'they/them', role: null },
+];
+
+export const MEMBER_DESCRIPTIONS = [
+  'Handles work and most mornings. Likes lists, long walks and mint tea.',
+  'Notices when we forget to eat. Usually around in the evening.',
+  'Steps in when things get loud. Needs a quiet hour afterwards.',
+  'Loves ducks, stickers and anything with sprinkles.',
+  null,
+  'Keeps a sketchbook in every bag. Would rather write than talk.',
+  'Good on the phone, and remembers everyone’s birthday.',
+];
+
+export const GROUP_NAMES = [
+  'Daily life',
+  'Protectors',
+  'Littles',
+  'Night shift',
+  'Work team',
+  'Creatives',
+  'Caretakers',
+  'Newcomers',
+];
+
+export const CUSTOM_RELATIONSHIP_LABELS = ['Twin', 'Mentor', 'Study buddy'];
+
+export const NOTE_TITLES = [
+  'Lunch outside',
+  'Slow morning',
+  'After therapy',
+  'For whoever is here tomorrow',
+  'Dentist on Monday',
+  'House meeting',
+  'A good day',
+  'Could not sleep',
+  'Café afternoon',
+  'Things to remember',
+];
+
+export const NOTE_SENTENCES = [
+  'Sat by the canal and counted the ducks.',
+  'The train was packed, so we walked the last two stops.',
+  'Meds are taken and the plants are watered.',
+  'It felt easier to share the front today than it has all week.',
+  'Lost about an hour after lunch, but the dishes got done.',
+  'The keys are in the blue bowl by the door.',
+  'We agreed to keep Sunday free of plans.',
+  'Finished the report early and nobody had to rush.',
+  'Tried the new café on the corner and had a crème brûlée.',
+  'A bit blurry this morning, and tea helped.',
+  'There is soup in the freezer for anyone who is hungry.',
+  'Called Sam back and it went better than expected.',
+  'Rain all afternoon, so we drew for a while 🎨',
+  'Someone moved the library books, and they are due on Friday.',
+  'The supermarket was too loud, so headphones next time.',
+  'Slept nine hours and woke up in no hurry.',
+  'Talked about asking for help sooner.',
+  'Thank you to whoever folded the laundry.',
+  'Took the long way home through the park.',
+  'Not sure who started the day, and that is all right.',
+];
