@@ -1,3 +1,4 @@
+export * from './coalesce';
 export * from './fronting';
 export * from './lanes';
 export * from './queries';
