@@ -1,3 +1,4 @@
+/** serverUrl has no trailing slash. */
 export type CloudLocation = { serverUrl: string; backupId: string };
 
 export type TransferOptions = {
@@ -7,12 +8,20 @@ export type TransferOptions = {
 };
 
 export type CloudObjectMetadata = {
+  /** Epoch milliseconds, by the server's clock. */
   createdAt: number;
+  /** The length of the body, in bytes. */
   size: number;
   etag: string;
 };
 
+/** Every call rejects with a CloudError. Nothing is retried or queued. */
 export type CloudStore = {
+  /**
+   * Replaces the object atomically; with ifMatch, only while it has that ETag.
+   * After 'noConnection' or 'cancelled' the server may hold either the previous
+   * object or the complete new one.
+   */
   putBackup: (
     location: CloudLocation,
     body: Uint8Array,
@@ -22,5 +31,6 @@ export type CloudStore = {
     location: CloudLocation,
     options: TransferOptions,
   ) => Promise<CloudObjectMetadata & { body: Uint8Array }>;
+  /** Also resolves when the object does not exist. */
   deleteBackup: (location: CloudLocation) => Promise<void>;
 };
