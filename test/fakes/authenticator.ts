@@ -1,7 +1,41 @@
-import type { DeviceAuthenticator } from '@withal/core/services';
+import type { AuthenticationResult } from '@withal/core/services';
 
-export const createFakeAuthenticator = (): DeviceAuthenticator => ({
-  hasPasscode: async () => true,
-  authenticate: async () => 'success',
-  deleteCredential: async () => undefined,
-});
+/**
+ * authenticate resolves with `result`, which the test assigns. While `result`
+ * is 'pending', a prompt stays open until the test calls resolvePrompt.
+ */
+export const createFakeAuthenticator = () => {
+  let resolvePending: ((result: AuthenticationResult) => void) | null = null;
+
+  const authenticator = {
+    result: 'success' as AuthenticationResult | 'pending',
+    isPasscodeSet: true,
+    promptCount: 0,
+    lastPromptTitle: null as string | null,
+    deletionCount: 0,
+    resolvePrompt: (result: AuthenticationResult) => {
+      if (!resolvePending) {
+        throw new Error(`No prompt is pending for result (${result})`);
+      }
+      resolvePending(result);
+      resolvePending = null;
+    },
+    hasPasscode: async (): Promise<boolean> => authenticator.isPasscodeSet,
+    authenticate: async (
+      promptTitle: string,
+    ): Promise<AuthenticationResult> => {
+      if (resolvePending) return 'cancelled';
+      if (!authenticator.isPasscodeSet) return 'noPasscode';
+      authenticator.promptCount += 1;
+      authenticator.lastPromptTitle = promptTitle;
+      if (authenticator.result !== 'pending') return authenticator.result;
+      return new Promise((resolve) => {
+        resolvePending = resolve;
+      });
+    },
+    deleteCredential: async () => {
+      authenticator.deletionCount += 1;
+    },
+  };
+  return authenticator;
+};
