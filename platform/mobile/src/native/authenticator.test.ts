@@ -165,6 +165,17 @@ describe.each([
     expect(keychain.device.promptTitles).toHaveLength(1);
   });
 
+  it('leaves no invalidated item after a recovery', async () => {
+    const keychain = installKeychain();
+    await storeItem(keychain);
+    keychain.removePasscode();
+    keychain.device.isPasscodeSet = true;
+
+    await authenticateOnce();
+
+    expect([...keychain.items.keys()]).toEqual([LOCK_SERVICE]);
+  });
+
   it('still prompts when the passcode check is a false negative', async () => {
     installKeychain().device.answerPrompt = rejectWith('E_AUTH_CANCELED');
     setNativeMethods({ isPasscodeAuthAvailable: async () => false });
