@@ -1,0 +1,3 @@
+export { avatarDataSchema, MAX_AVATAR_BYTES } from './fields';
+export * from './file';
+export * from './records';
