@@ -18,6 +18,19 @@ export const insertProfile = async (
     .execute();
 };
 
+/** Overwrites the profile, or inserts it. Device settings stay unchanged. */
+export const upsertProfile = async (
+  database: Database,
+  profile: Omit<Profile, keyof DeviceSettings>,
+): Promise<void> => {
+  const updatedRow = await database
+    .updateTable('profile')
+    .set(profile)
+    .returning('id')
+    .executeTakeFirst();
+  if (!updatedRow) await insertProfile(database, profile);
+};
+
 export const createProfile = async (
   context: CoreContext,
   input: ProfileInput,

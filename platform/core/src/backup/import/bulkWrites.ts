@@ -1,0 +1,35 @@
+import type { RecordType } from '@withal/common/backup';
+import {
+  splitIntoBatches,
+  sql,
+  type Tables,
+  type Transaction,
+} from '../../database';
+
+export const insertRows = async <Table extends keyof Tables>(
+  transaction: Transaction,
+  table: Table,
+  rows: Tables[Table][],
+): Promise<void> => {
+  for (const batch of splitIntoBatches(rows)) {
+    await transaction.insertInto<keyof Tables>(table).values(batch).execute();
+  }
+};
+
+/** INSERT OR REPLACE is not an option: it would cascade deletes to child rows. */
+export const upsertBatch = async <Table extends RecordType>(
+  transaction: Transaction,
+  table: Table,
+  batch: Tables[Table][],
+): Promise<void> => {
+  const assignments = Object.keys(batch[0] ?? {})
+    .filter((column) => column !== 'id')
+    .map((column) => [column, sql.ref(`excluded.${column}`)] as const);
+  await transaction
+    .insertInto<RecordType>(table)
+    .values(batch)
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet(Object.fromEntries(assignments)),
+    )
+    .execute();
+};

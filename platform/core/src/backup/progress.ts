@@ -1,0 +1,29 @@
+/** Receives the completed fraction, from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
+export type ProgressOptions = { onProgress?: ProgressListener };
+
+export type AdvanceProgress = (itemCount: number) => Promise<void>;
+
+/** Maps the progress of one step onto its equal share of the whole. */
+export const createStepListener =
+  (
+    onProgress: ProgressListener | undefined,
+    stepIndex: number,
+    stepCount: number,
+  ): ProgressListener =>
+  (fraction) =>
+    onProgress?.((stepIndex + fraction) / stepCount);
+
+/** Each call also yields to the event loop, so that the screen can render. */
+export const createProgressCounter = (
+  totalCount: number,
+  onProgress: ProgressListener | undefined,
+): AdvanceProgress => {
+  let completedCount = 0;
+  return async (itemCount) => {
+    completedCount += itemCount;
+    onProgress?.(completedCount / totalCount);
+    await new Promise<void>((resolve) => setTimeout(resolve, 0));
+  };
+};

@@ -1,0 +1,54 @@
+import { MAX_LENGTH } from '@withal/common';
+import { MAX_AVATAR_BYTES } from '@withal/common/backup';
+import type { z } from 'zod';
+import {
+  SCHEMA_PROBLEM_CODES,
+  type BackupProblem,
+  type ProblemListener,
+} from './problems';
+
+const MAX_LENGTH_BY_FIELD: Record<string, number> = {
+  ...MAX_LENGTH,
+  id: MAX_LENGTH.name,
+  label: MAX_LENGTH.relationshipLabel,
+  title: MAX_LENGTH.noteTitle,
+  body: MAX_LENGTH.noteBody,
+};
+
+const getIssueLocation = ({
+  path,
+}: z.core.$ZodIssue): Pick<BackupProblem, 'recordType' | 'field'> => {
+  const [key, nestedKey] = path.map(String);
+  return key === 'profile' && nestedKey
+    ? { recordType: 'profile', field: nestedKey }
+    : { field: key };
+};
+
+const toProblem = (issue: z.core.$ZodIssue): BackupProblem => {
+  const location = getIssueLocation(issue);
+  const code =
+    SCHEMA_PROBLEM_CODES.find((schemaCode) => schemaCode === issue.message) ??
+    'invalidValue';
+  if (code === 'tooLong' && location.field) {
+    return { ...location, code, limit: MAX_LENGTH_BY_FIELD[location.field] };
+  }
+  if (code === 'avatarTooLarge') {
+    return { ...location, code, limit: MAX_AVATAR_BYTES };
+  }
+  return { ...location, code };
+};
+
+const getDefaultMessage: z.core.$ZodErrorMap = ({ input }) =>
+  input === undefined || input === null ? 'required' : 'invalidValue';
+
+/** Returns null after reporting each issue of an invalid value. */
+export const parseValue = <Output>(
+  schema: z.ZodType<Output>,
+  value: unknown,
+  onProblem: ProblemListener,
+): Output | null => {
+  const result = schema.safeParse(value, { error: getDefaultMessage });
+  if (result.success) return result.data;
+  for (const issue of result.error.issues) onProblem(toProblem(issue));
+  return null;
+};
