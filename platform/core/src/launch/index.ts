@@ -1,1 +1,2 @@
+export { clearAllData } from './clearAllData';
 export * from './openCoreContext';
