@@ -1,0 +1,18 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const repositoryRoot = path.resolve(__dirname, '../..');
+
+const config = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [repositoryRoot],
+});
+
+module.exports = withNativeWind(config, {
+  input: path.join(__dirname, 'global.css'),
+  configPath: path.join(__dirname, 'tailwind.config.js'),
+  // Tailwind's spacing scale assumes 16; NativeWind's default is 14.
+  inlineRem: 16,
+  // tsconfig.json already lists nativewind/types.
+  disableTypeScriptGeneration: true,
+});
