@@ -5,14 +5,14 @@ import {
   type Transaction,
 } from '../database';
 import { generateId, type CoreContext } from '../services';
+import { clearDormancy, type DormancyChange } from './dormancy';
 import { listOpenSessions } from './queries';
 
 type SessionRow = Tables['sessions'];
 
 export type SessionStart = {
   session: SessionRow;
-  /** The member's updatedAt around the start, if it cleared isDormant. */
-  dormancyChange: { updatedAtBefore: number; updatedAtAfter: number } | null;
+  dormancyChange: DormancyChange | null;
 };
 
 export type SessionEnd = { before: SessionRow; after: SessionRow };
@@ -48,20 +48,6 @@ export const endOpenSession = async (
   return { before, after };
 };
 
-const clearDormancy = async (
-  transaction: Transaction,
-  member: { id: string; updatedAt: number },
-  now: number,
-): Promise<SessionStart['dormancyChange']> => {
-  const { updatedAt } = await transaction
-    .updateTable('members')
-    .set({ isDormant: 0, updatedAt: getNextUpdatedAt(now) })
-    .where('id', '=', member.id)
-    .returning('updatedAt')
-    .executeTakeFirstOrThrow();
-  return { updatedAtBefore: member.updatedAt, updatedAtAfter: updatedAt };
-};
-
 /** startAt is at least the member's last endAt, so sessions never overlap. */
 const startSession = async (
   transaction: Transaction,
@@ -92,9 +78,7 @@ const startSession = async (
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  const dormancyChange = member.isDormant
-    ? await clearDormancy(transaction, member, now)
-    : null;
+  const dormancyChange = await clearDormancy(transaction, member, now);
   return { session, dormancyChange };
 };
 

@@ -8,6 +8,31 @@ export const toSession = (row: Tables['sessions']): Session => ({
   isDemo: row.isDemo === 1,
 });
 
+/** Also finds a deleted session, until it is purged. */
+export const findSession = async (
+  database: Database,
+  sessionId: string,
+): Promise<Session | null> => {
+  const row = await database
+    .selectFrom('sessions')
+    .selectAll()
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+  return row ? toSession(row) : null;
+};
+
+export const listDeletedSessions = async (
+  database: Database,
+): Promise<Session[]> => {
+  // purgeAt is set exactly when deletedAt is, and it has an index.
+  const rows = await database
+    .selectFrom('sessions')
+    .selectAll()
+    .where('purgeAt', 'is not', null)
+    .execute();
+  return rows.map(toSession);
+};
+
 /** Lists the current fronters' sessions, oldest first. */
 export const listOpenSessions = async (
   database: Database,
