@@ -1,3 +1,4 @@
+export * from './archivedRows';
 export * from './batches';
 export * from './columns';
 export { sql } from './kysely.cjs';

@@ -1,1 +1,3 @@
+export { replaceMemberGroups } from './links';
+export * from './mutations';
 export * from './queries';

@@ -26,6 +26,15 @@ const selectMembers = (database: Database) =>
 export const listMembers = async (database: Database): Promise<Member[]> =>
   (await selectMembers(database).execute()).map(toMember);
 
+export const listArchivedMembers = async (
+  database: Database,
+): Promise<Member[]> => {
+  const rows = await selectMembers(database)
+    .where('archivedAt', 'is not', null)
+    .execute();
+  return rows.map(toMember);
+};
+
 export const findMember = async (
   database: Database,
   memberId: string,
