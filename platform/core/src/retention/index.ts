@@ -1,1 +1,2 @@
 export * from './purge';
+export * from './queries';
