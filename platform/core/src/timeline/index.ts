@@ -1,0 +1,3 @@
+export * from './days';
+export * from './queries';
+export type * from './types';
