@@ -38,6 +38,7 @@ export const deleteUnreferencedAvatars = ({
       const members = await transaction
         .selectFrom('members')
         .select('avatarPath')
+        .where('avatarPath', 'is not', null)
         .execute();
       const referencedNames = new Set(members.map((row) => row.avatarPath));
       for (const file of await fileStore.listDirectory(
