@@ -8,3 +8,13 @@ export const createMemberFixture = async (context, fields = {}) => {
   });
   return findMember(context.database, memberId);
 };
+
+export const createDemoMemberFixture = async (context, fields = {}) => {
+  const { id } = await createMemberFixture(context, fields);
+  await context.database
+    .updateTable('members')
+    .set({ isDemo: 1 })
+    .where('id', '=', id)
+    .execute();
+  return findMember(context.database, id);
+};
