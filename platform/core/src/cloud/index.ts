@@ -1,1 +1,4 @@
+export * from './credentials';
+export * from './encryption';
 export * from './errors';
+export * from './serverUrl';
