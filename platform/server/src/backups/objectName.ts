@@ -1,0 +1,2 @@
+export const getObjectName = (backupId: string): string =>
+  `backups/${backupId}/latest.bin`;

@@ -1,0 +1,5 @@
+export * from './advisoryLocks';
+export { createPool } from './createPool';
+export * from './migrateDatabase';
+export * from './runTransaction';
+export * from './schema';
