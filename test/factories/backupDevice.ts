@@ -6,9 +6,9 @@ import { resolveAvatarPath, writeAvatarFile } from '@withal/core/members';
 import { createTestContext } from '../support/context';
 import { getValidBackup, importBackupFile } from './backupFile';
 
-export const AVATAR_BYTES = readFileSync(
-  new URL('../fixtures/avatar.jpg', import.meta.url),
-);
+const TYPICAL_PHOTO_BYTES = 50_000;
+
+export const AVATAR_BYTES = readFileSync('test/fixtures/avatar.jpg');
 export const AVATAR_BASE64 = AVATAR_BYTES.toString('base64');
 
 /** A device whose data is that of the backup file. */
@@ -19,14 +19,14 @@ export const createContextFromFile = async (file: unknown) => {
 };
 
 /** Gives every member a distinct JPEG, padded after its end marker. */
-export const addAvatars = async (context, byteCount: number) => {
+export const addAvatars = async (context) => {
   const { database } = context;
   await database.transaction().execute(async (transaction) => {
     for (const { id } of await transaction
       .selectFrom('members')
       .select('id')
       .execute()) {
-      const bytes = Buffer.alloc(byteCount, id);
+      const bytes = Buffer.alloc(TYPICAL_PHOTO_BYTES, id);
       AVATAR_BYTES.copy(bytes);
       await transaction
         .updateTable('members')

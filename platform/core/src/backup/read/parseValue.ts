@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import {
   SCHEMA_PROBLEM_CODES,
   type BackupProblem,
+  type BackupProblemCode,
   type ProblemListener,
 } from './problems';
 
@@ -24,11 +25,19 @@ const getIssueLocation = ({
     : { field: key };
 };
 
+const getProblemCode = ({
+  input,
+  message,
+}: z.core.$ZodIssue): BackupProblemCode => {
+  if (input === undefined || input === null) return 'required';
+  return (
+    SCHEMA_PROBLEM_CODES.find((code) => code === message) ?? 'invalidValue'
+  );
+};
+
 const toProblem = (issue: z.core.$ZodIssue): BackupProblem => {
   const location = getIssueLocation(issue);
-  const code =
-    SCHEMA_PROBLEM_CODES.find((schemaCode) => schemaCode === issue.message) ??
-    'invalidValue';
+  const code = getProblemCode(issue);
   if (code === 'tooLong' && location.field) {
     return { ...location, code, limit: MAX_LENGTH_BY_FIELD[location.field] };
   }
@@ -38,16 +47,13 @@ const toProblem = (issue: z.core.$ZodIssue): BackupProblem => {
   return { ...location, code };
 };
 
-const getDefaultMessage: z.core.$ZodErrorMap = ({ input }) =>
-  input === undefined || input === null ? 'required' : 'invalidValue';
-
 /** Returns null after reporting each issue of an invalid value. */
 export const parseValue = <Output>(
   schema: z.ZodType<Output>,
   value: unknown,
   onProblem: ProblemListener,
 ): Output | null => {
-  const result = schema.safeParse(value, { error: getDefaultMessage });
+  const result = schema.safeParse(value, { reportInput: true });
   if (result.success) return result.data;
   for (const issue of result.error.issues) onProblem(toProblem(issue));
   return null;
