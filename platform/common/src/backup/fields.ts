@@ -15,15 +15,23 @@ const JPEG_BASE64_PREFIX = '/9j/';
 
 const localTimeSchema = z.iso.datetime({ local: true });
 
+const zonedTimeSchema = z.iso.datetime({
+  offset: true,
+  error: ({ input }) =>
+    localTimeSchema.safeParse(input).success
+      ? 'missingTimeZone'
+      : 'invalidTime',
+});
+
+/** Databases and strftime write a space for the T, and an offset as +0100. */
+const normalizeTimeText = (text: string): string =>
+  text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+
 /** Parses an ISO 8601 time with a zone to epoch milliseconds. */
-export const isoTimeSchema = z.iso
-  .datetime({
-    offset: true,
-    error: ({ input }) =>
-      localTimeSchema.safeParse(input).success
-        ? 'missingTimeZone'
-        : 'invalidTime',
-  })
+export const isoTimeSchema = z
+  .string('invalidTime')
+  .overwrite(normalizeTimeText)
+  .check(zonedTimeSchema)
   .transform((text) => Date.parse(text))
   .pipe(
     timestampSchema

@@ -100,6 +100,8 @@ it.each([
   ],
   ['times without milliseconds', cleanText.replaceAll('.000Z', 'Z')],
   ['times with microseconds', cleanText.replaceAll('.000Z', '.000000Z')],
+  ['a space between date and time', cleanText.replace(/(\d)T(\d)/g, '$1 $2')],
+  ['offsets without a colon', cleanText.replaceAll('.000Z', '+0000')],
   ['NUL in a name', cleanText.replace('Wren', 'Wr\\u0000en')],
 ])('reads a file with %s like the clean file', async (_, file) => {
   const expectedBackup = await parseBackupFile(cleanText);
