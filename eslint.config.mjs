@@ -116,6 +116,10 @@ export default defineConfig(
       eqeqeq: 'error',
       'func-style': ['error', 'expression'],
       'no-nested-ternary': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },

@@ -26,7 +26,7 @@ module.exports = {
     },
     fontSize: mapEntries(typography, ([name, { fontSize, lineHeight }]) => [
       name,
-      [`${fontSize}px`, `${lineHeight}px`],
+      lineHeight ? [`${fontSize}px`, `${lineHeight}px`] : `${fontSize}px`,
     ]),
     extend: {
       fontFamily: fonts,

@@ -1,0 +1,3 @@
+export * from './accentColors';
+export * from './metrics';
+export * from './useTheme';
