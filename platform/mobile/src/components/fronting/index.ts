@@ -1,0 +1,3 @@
+export * from './DailySessionChart';
+export * from './FronterLoader';
+export * from './frontingActions';

@@ -1,0 +1,31 @@
+import type { Member } from '@withal/common';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../ui';
+import { MemberAvatar } from './MemberAvatar';
+
+type MemberSummaryProps = PropsWithChildren<{ member: Member }>;
+
+/** The avatar, name, pronouns and role of a list row. Children go below them. */
+export const MemberSummary = ({
+  member,
+  children,
+}: MemberSummaryProps): ReactElement => {
+  const details = [member.pronouns, member.role].filter(Boolean).join(' · ');
+  return (
+    <View className="flex-1 flex-row items-center gap-3">
+      <MemberAvatar member={member} size={46} />
+      <View className="flex-1">
+        <Text numberOfLines={2} className="font-semibold">
+          {member.name}
+        </Text>
+        {details !== '' && (
+          <Text variant="caption" numberOfLines={1}>
+            {details}
+          </Text>
+        )}
+        {children}
+      </View>
+    </View>
+  );
+};

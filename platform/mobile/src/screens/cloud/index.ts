@@ -1,0 +1,3 @@
+export type CloudRoutes = { CloudSave: undefined; CloudRestore: undefined };
+
+export const CLOUD_SCREENS = {};

@@ -1,0 +1,3 @@
+export type GroupRoutes = { GroupEditor: { groupId?: string } };
+
+export const GROUP_SCREENS = {};

@@ -1,0 +1,6 @@
+export type MemberRoutes = {
+  MemberDetail: { memberId: string };
+  MemberEditor: { memberId?: string };
+};
+
+export const MEMBER_SCREENS = {};

@@ -1,0 +1,5 @@
+export type NoteRoutes = {
+  NoteEditor: { noteId?: string; memberIds?: string[] };
+};
+
+export const NOTE_SCREENS = {};

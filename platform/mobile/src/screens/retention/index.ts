@@ -1,0 +1,3 @@
+export type RetentionRoutes = { RecentlyDeleted: undefined };
+
+export const RETENTION_SCREENS = {};
