@@ -1,3 +1,8 @@
 import type { ReactElement } from 'react';
+import { DemoBanner } from '../demo/DemoBanner';
 
-export const HomeNotices = (): ReactElement => <></>;
+export const HomeNotices = (): ReactElement => (
+  <>
+    <DemoBanner />
+  </>
+);
