@@ -13,4 +13,5 @@ export * from './useLayoutMetrics';
 export * from './useMemberPicker';
 export * from './useMembers';
 export * from './useMutation';
+export * from './usePagedQuery';
 export * from './useQuery';
