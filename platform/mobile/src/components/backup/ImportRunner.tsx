@@ -1,0 +1,139 @@
+import { usePreventRemove } from '@react-navigation/native';
+import {
+  importBackup,
+  type Backup,
+  type ImportMode,
+  type ImportPreview,
+  type ImportResult,
+} from '@withal/core/backup';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Download from 'lucide-react-native/icons/download';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showSaveFailure, useMutation } from '../../hooks';
+import { hideToast } from '../../lib/toasts';
+import type { ImportSource } from '../../stores/importStore';
+import { ScrollScreen } from '../layout';
+import { Button, Notice } from '../ui';
+import { ImportForm } from './ImportForm';
+import { ImportHeader } from './ImportHeader';
+import { ImportResultView } from './ImportResultView';
+import { ProgressView } from './ProgressView';
+import { StatusMessage } from './StatusMessage';
+
+type ImportState =
+  | { status: 'idle' }
+  | { status: 'importing'; fraction: number }
+  | { status: 'failed'; mode: ImportMode }
+  | { status: 'imported'; mode: ImportMode; result: ImportResult };
+
+type ImportRunnerProps = {
+  source: ImportSource;
+  backup: Backup;
+  preview: ImportPreview;
+};
+
+/** Takes a valid backup from the choice of mode to the result. */
+export const ImportRunner = ({
+  source,
+  backup,
+  preview,
+}: ImportRunnerProps): ReactElement => {
+  const { t } = useTranslation();
+  const [state, setState] = useState<ImportState>({ status: 'idle' });
+  const [hasCallbackFailed, setHasCallbackFailed] = useState(false);
+
+  const [runImportedCallback] = useMutation(
+    async (context) => {
+      await source.onImported?.(context);
+      setHasCallbackFailed(false);
+    },
+    {
+      onError: () => {
+        // The notice is already visible during a retry, so a toast reports it.
+        if (hasCallbackFailed) showSaveFailure();
+        setHasCallbackFailed(true);
+      },
+    },
+  );
+
+  const [runImport] = useMutation(async (context, mode: ImportMode) => {
+    const onProgress = (fraction: number): void =>
+      setState({ status: 'importing', fraction });
+    // An Undo that is still offered would write rows from before the import.
+    hideToast();
+    onProgress(0);
+    try {
+      const result = await importBackup(context, backup, { mode, onProgress });
+      await runImportedCallback();
+      setState({ status: 'imported', mode, result });
+    } catch {
+      setState({ status: 'failed', mode });
+    }
+  });
+
+  usePreventRemove(state.status === 'importing', () => undefined);
+
+  switch (state.status) {
+    case 'idle':
+      return (
+        <ImportForm
+          preview={preview}
+          initialMode={source.initialMode ?? 'merge'}
+          onSubmit={runImport}
+        />
+      );
+    case 'importing':
+      return (
+        <ScrollScreen>
+          <ProgressView
+            icon={Download}
+            title={t('backup.import.progressTitle')}
+            message={t('backup.keepOpen')}
+            fraction={state.fraction}
+          />
+        </ScrollScreen>
+      );
+    case 'failed':
+      return (
+        <ScrollScreen
+          header={<ImportHeader />}
+          footer={
+            <Button
+              label={t('common.retry')}
+              onPress={() => runImport(state.mode)}
+            />
+          }
+        >
+          <StatusMessage
+            icon={CircleAlert}
+            tone="error"
+            title={t('backup.import.failedTitle')}
+            message={t('backup.import.failedMessage')}
+          />
+        </ScrollScreen>
+      );
+    case 'imported':
+      return (
+        <ImportResultView
+          preview={preview}
+          mode={state.mode}
+          result={state.result}
+        >
+          {hasCallbackFailed && (
+            <Notice
+              icon={CloudOff}
+              tone="error"
+              title={t('backup.result.cloudSetupFailedTitle')}
+              message={t('backup.result.cloudSetupFailedMessage')}
+              action={{
+                label: t('common.retry'),
+                onPress: runImportedCallback,
+              }}
+            />
+          )}
+        </ImportResultView>
+      );
+  }
+};

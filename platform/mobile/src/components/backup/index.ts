@@ -1,0 +1,4 @@
+export type { ImportSource } from '../../stores/importStore';
+export * from './ProgressView';
+export * from './useBackupImport';
+export * from './useImportPreview';
