@@ -1,4 +1,3 @@
-import { TextDecoder, TextEncoder } from '@exodus/bytes/encoding-lite.js';
 import { fromHex } from '@exodus/bytes/hex.js';
 import { MAX_BACKUP_BYTES } from '@withal/common';
 import { MIN_OBJECT_BYTES, NONCE_BYTES } from '@withal/common/cloud';
@@ -6,15 +5,14 @@ import type { CryptoProvider } from '../services';
 import { CloudError } from './errors';
 
 /**
- * Returns a random nonce followed by the ciphertext of backupJson. Throws
- * CloudError 'tooLarge' when its UTF-8 encoding exceeds MAX_BACKUP_BYTES.
+ * Returns a random nonce followed by the ciphertext. Throws CloudError
+ * 'tooLarge' when plaintext exceeds MAX_BACKUP_BYTES.
  */
 export const encryptBackup = (
   cryptoProvider: CryptoProvider,
-  backupJson: string,
+  plaintext: Uint8Array,
   keyHex: string,
 ): Uint8Array => {
-  const plaintext = new TextEncoder().encode(backupJson);
   if (plaintext.length > MAX_BACKUP_BYTES) {
     throw new CloudError(
       'tooLarge',
@@ -31,14 +29,14 @@ export const encryptBackup = (
 };
 
 /**
- * Returns the JSON text in body. Throws CloudError 'decryptionFailed' when the
+ * Returns the plaintext of body. Throws CloudError 'decryptionFailed' when the
  * key is wrong or body was modified.
  */
 export const decryptBackup = (
   cryptoProvider: CryptoProvider,
   body: Uint8Array,
   keyHex: string,
-): string => {
+): Uint8Array => {
   // The native binding underflows a length when the ciphertext lacks a tag.
   if (body.length < MIN_OBJECT_BYTES) {
     throw new CloudError(
@@ -50,12 +48,11 @@ export const decryptBackup = (
   const ciphertext = body.subarray(NONCE_BYTES);
   const key = fromHex(keyHex);
   try {
-    const plaintext = cryptoProvider.decrypt(ciphertext, nonce, key);
-    return new TextDecoder('utf-8', { fatal: true }).decode(plaintext);
+    return cryptoProvider.decrypt(ciphertext, nonce, key);
   } catch {
     throw new CloudError(
       'decryptionFailed',
-      'body is not UTF-8 text encrypted with this key',
+      'body failed authentication with this key',
     );
   }
 };

@@ -35,3 +35,8 @@ export class CloudError extends Error {
     this.code = code;
   }
 }
+
+export const hasCloudErrorCode = (
+  error: unknown,
+  code: CloudErrorCode,
+): boolean => error instanceof CloudError && error.code === code;
