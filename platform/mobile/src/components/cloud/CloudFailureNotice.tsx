@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { MAX_BACKUP_BYTES } from '@withal/common';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { formatFileSize } from '../../lib/quantities';
+import { Notice } from '../ui';
+import type { CloudFailure } from './cloudFailure';
+
+type CloudFailureNoticeProps = { failure: CloudFailure };
+
+export const CloudFailureNotice = ({
+  failure,
+}: CloudFailureNoticeProps): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const title = t(`cloud.errors.${failure}.title`);
+  const suggestsExport = failure === 'tooLarge' || failure === 'storageFull';
+  const exportAction = {
+    label: t('cloud.exportInstead'),
+    onPress: () => navigation.navigate('ExportBackup'),
+  };
+
+  // iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <Notice
+      icon={failure === 'noConnection' ? WifiOff : CircleAlert}
+      tone="error"
+      title={title}
+      message={t(`cloud.errors.${failure}.message`, {
+        maxSize: formatFileSize(MAX_BACKUP_BYTES),
+      })}
+      action={suggestsExport ? exportAction : undefined}
+    />
+  );
+};
