@@ -1,4 +1,5 @@
 export * from './drafts';
+export * from './excerpts';
 export * from './mutations';
 export * from './queries';
 export * from './search';

@@ -1,5 +1,6 @@
 export type NoteRoutes = {
   NoteEditor: { noteId?: string; memberIds?: string[] };
+  MemberNotes: { memberId: string };
 };
 
 export const NOTE_SCREENS = {};

@@ -1,0 +1,7 @@
+import { sortByName, type Member } from '@withal/common';
+
+/** Resolves memberIds to members, by name. Skips an id without a member. */
+export const getTaggedMembers = (
+  memberIds: string[],
+  membersById: Map<string, Member>,
+): Member[] => sortByName(memberIds.flatMap((id) => membersById.get(id) ?? []));
