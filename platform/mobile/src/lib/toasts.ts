@@ -1,5 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { createAppStore } from '../stores/createAppStore';
+import { isLockCoverVisible } from '../stores/lockStore';
 
 const TOAST_DURATION_MS = 6_000;
 
@@ -10,13 +12,28 @@ export type ToastOptions = {
   onUndo?: () => void;
 };
 
+const deferredToastStore = createAppStore<{ options: ToastOptions | null }>({
+  options: null,
+});
+
+/** While the app is locked, the latest toast is deferred until the unlock. */
 export const showToast = (options: ToastOptions): void => {
+  if (isLockCoverVisible()) {
+    deferredToastStore.setState({ options });
+    return;
+  }
   Toast.show({
     type: 'message',
     props: options,
     visibilityTime: TOAST_DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(options.message);
+};
+
+export const showDeferredToast = (): void => {
+  const { options } = deferredToastStore.getState();
+  deferredToastStore.setState({ options: null });
+  if (options) showToast(options);
 };
 
 export const hideToast = (): void => Toast.hide();

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useLockedBackGuard } from '../../hooks';
 import { BACKUP_SCREENS } from '../../screens/backup';
 import { CLOUD_SCREENS } from '../../screens/cloud';
 import { GROUP_SCREENS } from '../../screens/groups';
@@ -38,6 +39,7 @@ export const RootNavigator = (): ReactElement => {
     }),
     [colors, scheme],
   );
+  useLockedBackGuard();
   return (
     <NavigationContainer theme={navigationTheme}>
       {/* A modal presentation would appear above the lock cover. */}

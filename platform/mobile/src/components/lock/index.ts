@@ -1,0 +1,2 @@
+export * from './LockSettingsSection';
+export * from './useReauthentication';
