@@ -1,6 +1,7 @@
+import { getTotalRecordCount, type Backup } from '../backup/backup';
 import type { Database } from '../database';
 import type { CoreContext, TransferOptions } from '../services';
-import { downloadCloudBackup } from './download';
+import { downloadCloudBackup, type CloudDownload } from './download';
 import {
   findCloudKey,
   getCloudSettings,
@@ -56,9 +57,16 @@ export const setUpCloudSave = async (
 /** Directs later saves to a cloud copy that has just been imported. */
 export const adoptCloudBackup = async (
   { database, secureStore }: CoreContext,
-  { keyHex, ...location }: CloudAccess,
-  lastSave: LastCloudSave,
+  { access, etag, size }: CloudDownload,
+  backup: Backup,
 ): Promise<void> => {
+  const { keyHex, ...location } = access;
+  const lastSave = {
+    savedAt: backup.exportedAt,
+    etag,
+    size,
+    recordCount: getTotalRecordCount(backup),
+  };
   // The two stores share no transaction. In this order an interruption leaves
   // no key, never the key of one backup paired with the ID of another.
   const storedKeyHex = await findCloudKey(secureStore);

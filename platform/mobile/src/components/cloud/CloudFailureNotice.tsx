@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { MAX_BACKUP_BYTES } from '@withal/common';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { formatFileSize } from '../../lib/quantities';
+import { useAnnouncement } from '../backup/useAnnouncement';
 import { Notice } from '../ui';
 import type { CloudFailure } from './cloudFailure';
 
@@ -23,10 +23,7 @@ export const CloudFailureNotice = ({
     onPress: () => navigation.navigate('ExportBackup'),
   };
 
-  // iOS has no live regions.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Notice

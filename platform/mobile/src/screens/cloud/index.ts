@@ -1,3 +1,15 @@
-export type CloudRoutes = { CloudSave: undefined; CloudRestore: undefined };
+import { CloudRestoreScreen } from './CloudRestoreScreen';
+import { CloudSaveScreen } from './CloudSaveScreen';
+import { CloudSetupScreen } from './CloudSetupScreen';
 
-export const CLOUD_SCREENS = {};
+export type CloudRoutes = {
+  CloudSave: undefined;
+  CloudSetup: undefined;
+  CloudRestore: undefined;
+};
+
+export const CLOUD_SCREENS = {
+  CloudSave: CloudSaveScreen,
+  CloudSetup: CloudSetupScreen,
+  CloudRestore: CloudRestoreScreen,
+};
