@@ -110,7 +110,7 @@ export const ImportRunner = ({
             icon={CircleAlert}
             tone="error"
             title={t('backup.import.failedTitle')}
-            message={t('backup.import.failedMessage')}
+            message={t('backup.writeFailed')}
           />
         </ScrollScreen>
       );

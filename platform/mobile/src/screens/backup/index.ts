@@ -1,4 +1,6 @@
+import { ExportBackupScreen } from './ExportBackupScreen';
 import { ImportPreviewScreen } from './ImportPreviewScreen';
+import { SafetyCopiesScreen } from './SafetyCopiesScreen';
 
 export type BackupRoutes = {
   ExportBackup: undefined;
@@ -8,5 +10,7 @@ export type BackupRoutes = {
 };
 
 export const BACKUP_SCREENS = {
+  ExportBackup: ExportBackupScreen,
+  SafetyCopies: SafetyCopiesScreen,
   ImportPreview: ImportPreviewScreen,
 };
