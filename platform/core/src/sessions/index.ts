@@ -10,5 +10,6 @@ export * from './history';
 export * from './lanes';
 export * from './mutations';
 export * from './queries';
+export * from './suggestions';
 export * from './undo';
 export { SessionValidationError, type SessionViolation } from './validation';

@@ -1,9 +1,7 @@
-import type { Session } from '@withal/common';
+import type { SessionTimes } from '@withal/core/sessions';
 import { isSameDay } from 'date-fns/isSameDay';
 import { t } from 'i18next';
 import type { DateFormatter } from '../../lib/dateFormatter';
-
-export type SessionTimes = Pick<Session, 'startAt' | 'endAt'>;
 
 const formatEnd = (
   { startAt, endAt }: SessionTimes,
