@@ -11,7 +11,7 @@ import { listArchivedMembers } from '../members';
 import { listNotesByIds } from '../notes';
 import { getMemberTotals, listDeletedSessions } from '../sessions';
 
-const EXPIRY_NOTICE_DAYS = 7;
+export const EXPIRY_NOTICE_DAYS = 7;
 
 type Expiry = {
   /** Rounded up. At 0, the next launch purges the record. */

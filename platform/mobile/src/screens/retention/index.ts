@@ -1,3 +1,5 @@
+import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
+
 export type RetentionRoutes = { RecentlyDeleted: undefined };
 
-export const RETENTION_SCREENS = {};
+export const RETENTION_SCREENS = { RecentlyDeleted: RecentlyDeletedScreen };
