@@ -1,19 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
+import { loadDemoData } from '@withal/core/demo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useBackupImport } from '../../components/backup';
 import { ScrollScreen } from '../../components/layout';
 import { SafetyNotice } from '../../components/settings/SafetyNotice';
 import { Button, Logo, Text } from '../../components/ui';
+import { useMutation } from '../../hooks';
 
 export const WelcomeScreen = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const startImport = useBackupImport();
+  const [loadDemo, isLoadingDemo] = useMutation(loadDemoData);
+
   const footer = (
     <>
       <Button
         label={t('onboarding.startFresh')}
         onPress={() => navigation.navigate('ProfileSetup')}
+      />
+      <Button
+        label={t('onboarding.importBackup')}
+        variant="outline"
+        onPress={startImport}
+      />
+      <Button
+        label={t('onboarding.loadDemoData')}
+        variant="outline"
+        isBusy={isLoadingDemo}
+        onPress={loadDemo}
+      />
+      <Button
+        label={t('onboarding.restoreFromCloud')}
+        variant="ghost"
+        size="small"
+        className="-mb-2 -mt-1"
+        onPress={() => navigation.navigate('CloudRestore')}
       />
     </>
   );

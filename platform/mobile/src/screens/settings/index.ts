@@ -1,6 +1,8 @@
 import { ProfileSetupScreen } from '../onboarding/ProfileSetupScreen';
+import { ClearAllScreen } from './ClearAllScreen';
 import { ProfileEditorScreen } from './ProfileEditorScreen';
 import { SettingsScreen } from './SettingsScreen';
+import { SupportScreen } from './SupportScreen';
 
 export type SettingsRoutes = {
   Settings: undefined;
@@ -14,4 +16,6 @@ export const SETTINGS_SCREENS = {
   Settings: SettingsScreen,
   ProfileSetup: ProfileSetupScreen,
   ProfileEditor: ProfileEditorScreen,
+  Support: SupportScreen,
+  ClearAll: ClearAllScreen,
 };
