@@ -1,2 +1,3 @@
+export * from './equivalence';
 export * from './mutations';
 export * from './queries';
