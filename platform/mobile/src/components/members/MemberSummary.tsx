@@ -2,6 +2,7 @@ import type { Member } from '@withal/common';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../ui';
+import { formatPronounsAndRole } from './formatPronounsAndRole';
 import { MemberAvatar } from './MemberAvatar';
 
 type MemberSummaryProps = PropsWithChildren<{ member: Member }>;
@@ -11,7 +12,7 @@ export const MemberSummary = ({
   member,
   children,
 }: MemberSummaryProps): ReactElement => {
-  const details = [member.pronouns, member.role].filter(Boolean).join(' · ');
+  const details = formatPronounsAndRole(member);
   return (
     <View className="flex-1 flex-row items-center gap-3">
       <MemberAvatar member={member} size={46} />

@@ -1,3 +1,5 @@
+import { GroupEditorScreen } from './GroupEditorScreen';
+
 export type GroupRoutes = { GroupEditor: { groupId?: string } };
 
-export const GROUP_SCREENS = {};
+export const GROUP_SCREENS = { GroupEditor: GroupEditorScreen };

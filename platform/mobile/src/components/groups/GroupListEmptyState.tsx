@@ -1,0 +1,28 @@
+import { PALETTE } from '@withal/common';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, EmptyState, IconCircle } from '../ui';
+
+export const GroupListEmptyState = (): ReactElement => {
+  const { t } = useTranslation();
+  const illustration = (
+    <View className="flex-row items-end">
+      <Avatar name="" emoji="🦊" color={PALETTE.coral} size={72} />
+      <View className="z-10 -mx-3 rounded-full bg-background p-1">
+        <IconCircle icon={UsersRound} color={PALETTE.sky} size={94} />
+      </View>
+      <Avatar name="" emoji="🐢" color={PALETTE.fern} size={72} />
+    </View>
+  );
+  return (
+    <View className="pt-14">
+      <EmptyState
+        illustration={illustration}
+        title={t('groups.empty.title')}
+        message={t('groups.empty.message')}
+      />
+    </View>
+  );
+};

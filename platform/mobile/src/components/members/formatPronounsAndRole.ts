@@ -1,0 +1,5 @@
+import type { Member } from '@withal/common';
+
+/** "they/them · Host", or an empty string when the member has neither. */
+export const formatPronounsAndRole = ({ pronouns, role }: Member): string =>
+  [pronouns, role].filter(Boolean).join(' · ');
