@@ -4,6 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CloudCopyNotice } from '../../components/cloud/CloudCopyNotice';
 import { PageIntro, ScrollScreen, StackHeader } from '../../components/layout';
 import type { ScreenProps } from '../../components/navigation/types';
 import {
@@ -55,6 +56,7 @@ export const ClearAllScreen = ({
         title={t('settings.clearAll.title')}
         message={t('settings.clearAll.message')}
       />
+      <CloudCopyNotice />
       <ListSection>
         <ListRow
           icon={Share}
