@@ -1,13 +1,12 @@
 import type { ImportMode, ImportPreview } from '@withal/core/backup';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { confirmAction } from '../../lib/dialogs';
 import { ScrollScreen } from '../layout';
 import { Button, Notice, SectionHeading } from '../ui';
 import { BackupCard } from './BackupCard';
+import { confirmReplace } from './confirmReplace';
 import { describeMergePreview } from './describeMerge';
 import { ImportHeader } from './ImportHeader';
 import { ImportModeOption } from './ImportModeOption';
@@ -29,16 +28,9 @@ export const ImportForm = ({
   const { droppedLinkCount, hasLocalData, orphanedDraftCount } = preview;
   const isDestructive = mode === 'replace' && hasLocalData;
 
-  const confirmReplace = (): Promise<boolean> =>
-    confirmAction({
-      title: t('backup.preview.confirmTitle'),
-      message: t('backup.preview.confirmMessage'),
-      confirmLabel: t('backup.modes.replace'),
-      isDestructive: true,
-    });
-
   const submitForm = async (): Promise<void> => {
-    if (!isDestructive || (await confirmReplace())) onSubmit(mode);
+    if (!isDestructive || (await confirmReplace(orphanedDraftCount)))
+      onSubmit(mode);
   };
 
   return (
@@ -82,15 +74,6 @@ export const ImportForm = ({
           />
         </View>
       </View>
-      {mode === 'replace' && orphanedDraftCount > 0 && (
-        <Notice
-          icon={PencilLine}
-          tone="warning"
-          message={t('backup.preview.orphanedDrafts', {
-            count: orphanedDraftCount,
-          })}
-        />
-      )}
     </ScrollScreen>
   );
 };

@@ -1,0 +1,38 @@
+import { screen } from '@testing-library/react-native';
+import { addAvatars, dumpTables } from '../factories/backupDevice';
+import { createGroupFixture } from '../factories/groups';
+import { createMemberFixture } from '../factories/members';
+import { createNoteFixture } from '../factories/notes';
+import { enterText, pressButton } from '../support/app';
+import {
+  chooseReplaceAll,
+  openSettings,
+  pickDocuments,
+  shareBackup,
+} from '../support/backup';
+import { createDevice } from '../support/device';
+
+it('restores the same records after export, Clear all and Replace all', async () => {
+  const device = await createDevice();
+  const group = await createGroupFixture(device);
+  const member = await createMemberFixture(device, { groupIds: [group.id] });
+  await createMemberFixture(device, { name: 'Ash', pronouns: 'he/him' });
+  await createMemberFixture(device, { name: 'Émile' });
+  await createNoteFixture(device, { memberIds: [member.id], mood: 2 });
+  await createNoteFixture(device, { title: 'Later', body: '静かな夜 🌙' });
+  await addAvatars(device);
+  const expectedTables = await dumpTables(device);
+  await openSettings(device);
+
+  const documents = await shareBackup(device);
+  await pressButton('Done');
+  await pressButton('Clear all local data');
+  await enterText('Type DELETE to confirm', 'DELETE');
+  await pressButton('Clear all local data');
+  await pickDocuments(device, documents);
+  await chooseReplaceAll();
+  await pressButton('Done');
+
+  expect(await dumpTables(device)).toEqual(expectedTables);
+  expect(screen.getByRole('switch', { name: 'Émile' })).toBeOnTheScreen();
+});
