@@ -3,22 +3,15 @@ import { listMemberSessions } from '@withal/core/sessions';
 import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCoreContext, usePagedQuery, type PageRequest } from '../../hooks';
 import { invalidateQueries } from '../../stores/revisionStore';
 import { ScreenList } from '../layout';
-import {
-  CardListItem,
-  EmptyState,
-  IconCircle,
-  Notice,
-  QueryFallback,
-  SectionHeading,
-} from '../ui';
+import { CardListItem, Notice, QueryFallback, SectionHeading } from '../ui';
 import { MemberSessionsHeader } from './MemberSessionsHeader';
+import { NoSessions } from './NoSessions';
 import { SessionRow } from './SessionRow';
 
 const PAGE_SIZE = 50;
@@ -50,6 +43,7 @@ export const MemberSessionList = ({
     loadNextPage,
   } = usePagedQuery(loadPage, PAGE_SIZE);
   if (!sessions) return <QueryFallback hasError={hasError} />;
+  if (sessions.length === 0) return <NoSessions color={member.color} />;
 
   const errorNotice = (
     <View className="pt-3">
@@ -68,13 +62,6 @@ export const MemberSessionList = ({
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       ListHeaderComponent={<MemberSessionsHeader member={member} />}
-      ListEmptyComponent={
-        <EmptyState
-          illustration={<IconCircle icon={Clock} size={80} />}
-          title={t('sessions.empty.title')}
-          message={t('sessions.empty.message')}
-        />
-      }
       ListFooterComponent={hasError ? errorNotice : null}
       renderItem={({ item: session, index }) => {
         const isFirst = !startsInSameMonth(session, sessions[index - 1]);

@@ -25,7 +25,7 @@ export const MemberSessionsHeader = ({
   );
   return (
     <View
-      className="flex-row items-center gap-3 rounded-card p-4"
+      className="mt-1 flex-row items-center gap-3 rounded-card p-4"
       style={{ backgroundColor: accent.surface }}
     >
       <MemberAvatar member={member} size={56} />
@@ -33,8 +33,12 @@ export const MemberSessionsHeader = ({
         <Text variant="title" numberOfLines={2}>
           {member.name}
         </Text>
-        {totals && totals.sessionCount > 0 && (
-          <Text variant="label" style={{ color: accent.text }}>
+        {totals && (
+          <Text
+            variant="control"
+            className="font-medium"
+            style={{ color: accent.text }}
+          >
             {t('sessions.history.totals', {
               sessions: t('sessions.count', { count: totals.sessionCount }),
               duration: formatTotalDuration(totals.frontTimeMs),

@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { useDatabaseQuery, useDateFormatter, useServices } from '../../hooks';
 import { DayAxis } from '../fronting/DayAxis';
 import { SessionLanes } from '../fronting/SessionLanes';
-import { Card, Text } from '../ui';
+import { Text } from '../ui';
 import type { SessionDraft } from './useSessionDraft';
 
 const MAX_OTHER_LANE_COUNT = 3;
@@ -52,8 +52,10 @@ export const SessionDayPreview = ({
     .join(', ');
 
   return (
-    <Card className="gap-2 py-3">
-      <Text variant="label">{formatDay(draft.startAt)}</Text>
+    <View className="gap-2 py-2">
+      <Text variant="label" className="font-semibold">
+        {formatDay(draft.startAt)}
+      </Text>
       <View aria-hidden className="gap-1">
         <SessionLanes
           day={day}
@@ -67,6 +69,6 @@ export const SessionDayPreview = ({
           {t('sessions.editor.otherSessions', { names })}
         </Text>
       )}
-    </Card>
+    </View>
   );
 };

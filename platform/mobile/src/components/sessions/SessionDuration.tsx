@@ -31,7 +31,11 @@ export const SessionDuration = ({
           formatDuration(Math.max(endAt - startAt, 0))
         )}
       </Text>
-      <Text variant="label" style={{ color: accent.text }}>
+      <Text
+        variant="control"
+        className="font-medium"
+        style={{ color: accent.text }}
+      >
         {getCaption(times)}
       </Text>
     </View>

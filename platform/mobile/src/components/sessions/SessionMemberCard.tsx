@@ -25,7 +25,8 @@ export const SessionMemberCard = ({
   const { t } = useTranslation();
   const accent = useAccentColors(color);
   const openMemberPicker = useMemberPicker();
-  const avatarSize = useLayoutMetrics().isCompact ? 46 : 56;
+  const { isCompact, isLargeText } = useLayoutMetrics();
+  const avatarSize = isCompact ? 46 : 56;
 
   const pickMember = (): void =>
     openMemberPicker(
@@ -70,7 +71,7 @@ export const SessionMemberCard = ({
             )}
           </Text>
         </View>
-        <Icon icon={ChevronRight} color={accent.text} />
+        {!isLargeText && <Icon icon={ChevronRight} color={accent.text} />}
       </Pressable>
       <View className="h-px" style={{ backgroundColor: accent.avatar }} />
       {children}

@@ -40,7 +40,9 @@ export const SessionRow = ({ session }: SessionRowProps): ReactElement => {
         {isLargeText && duration}
       </View>
       {!isLargeText && duration}
-      <Icon icon={ChevronRight} size={18} token="muted-foreground" />
+      {!isLargeText && (
+        <Icon icon={ChevronRight} size={18} token="muted-foreground" />
+      )}
     </Pressable>
   );
 };

@@ -21,8 +21,8 @@ export const SessionTimeError = ({
       {correction && (
         <Button
           label={t(`sessions.errors.correction.${correction.field}`)}
-          variant="outline"
           size="small"
+          className="max-w-full self-start"
           onPress={() => onCorrect(correction.field, correction.time)}
         />
       )}

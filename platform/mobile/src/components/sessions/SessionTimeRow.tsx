@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDateFormatter, useDateTimePicker } from '../../hooks';
-import { Chip, Icon, Text } from '../ui';
+import { Button, Icon, Text } from '../ui';
 
 const FIELD_ICONS = { startAt: LogIn, endAt: LogOut };
 
@@ -40,12 +40,15 @@ export const SessionTimeRow = ({
         <Icon icon={FIELD_ICONS[field]} />
         <Text>{label}</Text>
       </View>
-      <Chip
+      <Button
         label={formattedTime}
         accessibilityLabel={t('sessions.editor.timeLabel', {
           label,
           time: formattedTime,
         })}
+        variant="outline"
+        size="small"
+        className="max-w-full"
         onPress={pickTime}
       />
     </View>

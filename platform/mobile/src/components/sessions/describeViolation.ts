@@ -47,7 +47,6 @@ export const describeViolation = (
       return {
         field: correction?.field ?? lastEditedField,
         message: t('sessions.errors.overlap', {
-          name: memberName,
           session: formatSessionDayAndTimes(otherSession, formatter),
         }),
         correction,
