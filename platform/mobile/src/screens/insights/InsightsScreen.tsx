@@ -1,12 +1,14 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen, TabHeader } from '../../components/layout';
+import type { InsightsRoutes } from '.';
+import { InsightsOverviewScreen } from './InsightsOverviewScreen';
+import { InsightsRankingScreen } from './InsightsRankingScreen';
 
-export const InsightsScreen = (): ReactElement => {
-  const { t } = useTranslation();
-  return (
-    <Screen>
-      <TabHeader title={t('common.tabs.Insights')} />
-    </Screen>
-  );
-};
+const Stack = createNativeStackNavigator<InsightsRoutes>();
+
+export const InsightsScreen = (): ReactElement => (
+  <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Screen name="InsightsOverview" component={InsightsOverviewScreen} />
+    <Stack.Screen name="InsightsRanking" component={InsightsRankingScreen} />
+  </Stack.Navigator>
+);
