@@ -27,7 +27,7 @@ export const SegmentedControl = <Value extends string | number>({
         >
           <View
             className={cn(
-              'min-h-9 grow items-center justify-center rounded-full border px-1 py-1',
+              'min-h-9 grow items-center justify-center rounded-full border py-1',
               isSelected ? 'border-border bg-card' : 'border-muted bg-muted',
             )}
           >

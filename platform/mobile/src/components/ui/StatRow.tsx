@@ -5,11 +5,19 @@ import { cn } from '../../lib/cn';
 import { Card } from './Card';
 import { Text } from './Text';
 
+// A longer value does not fit into one third of a phone's width.
+const MAX_EQUAL_WIDTH_LENGTH = 6;
+
 type StatRowProps = { stats: { label: string; value: string }[] };
 
-/** Figures side by side. In a compact layout they size to content and wrap. */
+/** Figures in equal columns or, where those are too narrow, sized to content. */
 export const StatRow = ({ stats }: StatRowProps): ReactElement => {
-  const { isCompact } = useLayoutMetrics();
+  const { isCompact, isLargeText } = useLayoutMetrics();
+  const hasLongValue = stats.some(
+    ({ value }) => value.length > MAX_EQUAL_WIDTH_LENGTH,
+  );
+  const isSizedToContent =
+    isLargeText || (stats.length > 2 && (isCompact || hasLongValue));
   return (
     <View className="flex-row flex-wrap gap-2">
       {stats.map(({ label, value }) => (
@@ -18,8 +26,7 @@ export const StatRow = ({ stats }: StatRowProps): ReactElement => {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          className={cn('grow py-3', isCompact ? 'px-3' : 'px-3.5')}
-          style={{ minWidth: `${(isCompact ? 70 : 88) / stats.length}%` }}
+          className={cn('py-3', isSizedToContent ? 'grow px-3' : 'flex-1 pr-1')}
         >
           <Text variant="title">{value}</Text>
           <Text variant="caption">{label}</Text>
