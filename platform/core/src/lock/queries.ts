@@ -1,6 +1,5 @@
 import type { DeviceSettings } from '@withal/common';
 import type { Database } from '../database';
-import { findProfile } from '../profile';
 
 export type LockSettings = Pick<DeviceSettings, 'appLock' | 'lockGraceSec'>;
 
@@ -8,7 +7,10 @@ export type LockSettings = Pick<DeviceSettings, 'appLock' | 'lockGraceSec'>;
 export const getLockSettings = async (
   database: Database,
 ): Promise<LockSettings> => {
-  const profile = await findProfile(database);
-  if (!profile) return { appLock: false, lockGraceSec: 0 };
-  return { appLock: profile.appLock, lockGraceSec: profile.lockGraceSec };
+  const row = await database
+    .selectFrom('profile')
+    .select(['appLock', 'lockGraceSec'])
+    .executeTakeFirst();
+  if (!row) return { appLock: false, lockGraceSec: 0 };
+  return { appLock: row.appLock === 1, lockGraceSec: row.lockGraceSec };
 };

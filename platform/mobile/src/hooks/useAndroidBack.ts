@@ -3,7 +3,7 @@ import { BackHandler, Platform } from 'react-native';
 import { isLockCoverVisible } from '../stores/lockStore';
 
 /** The newest listener runs first, and consumes the event by returning true. */
-const useBackListener = (listener: () => boolean): void => {
+export const useBackListener = (listener: () => boolean): void => {
   const handleBack = useEffectEvent(listener);
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -23,10 +23,3 @@ export const useAndroidBack = (onBack: () => void): void =>
     if (!isLockCoverVisible()) onBack();
     return true;
   });
-
-/**
- * Consumes Android Back while the app is locked. Call it in the parent of
- * NavigationContainer, so that it subscribes after the container does.
- */
-export const useLockedBackGuard = (): void =>
-  useBackListener(isLockCoverVisible);

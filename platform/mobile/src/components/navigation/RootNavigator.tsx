@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ComponentType, type ReactElement } from 'react';
-import { useLockedBackGuard } from '../../hooks';
+import { useMemo, type ComponentType, type ReactNode } from 'react';
+import { useServices } from '../../hooks';
 import { BACKUP_SCREENS } from '../../screens/backup';
 import { CLOUD_SCREENS } from '../../screens/cloud';
 import { GROUP_SCREENS } from '../../screens/groups';
@@ -12,7 +12,12 @@ import { RETENTION_SCREENS } from '../../screens/retention';
 import { SESSION_SCREENS } from '../../screens/sessions';
 import { SETTINGS_SCREENS } from '../../screens/settings';
 import { useTheme } from '../../theme';
+import { LockedBackGuard } from '../lock/LockedBackGuard';
+import { clearLastScreen } from './lastScreen';
 import { MainScreen } from './MainScreen';
+import { RenderErrorListener } from './RenderErrorListener';
+import { useLastScreenWriter } from './useLastScreenWriter';
+import { useRestoredState } from './useRestoredState';
 
 const Stack = createNativeStackNavigator();
 
@@ -29,7 +34,8 @@ const SCREENS = {
   ...SETTINGS_SCREENS,
 };
 
-export const RootNavigator = (): ReactElement => {
+export const RootNavigator = (): ReactNode => {
+  const { flagStore } = useServices();
   const { scheme, colors } = useTheme();
   const navigationTheme = useMemo(
     () => ({
@@ -39,21 +45,31 @@ export const RootNavigator = (): ReactElement => {
     }),
     [colors, scheme],
   );
-  useLockedBackGuard();
+  const restoredState = useRestoredState();
+  const saveNavigationState = useLastScreenWriter(restoredState);
+
+  if (restoredState === undefined) return null;
   return (
-    <NavigationContainer theme={navigationTheme}>
-      {/* A modal presentation would appear above the lock cover. */}
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, presentation: 'card' }}
+    <RenderErrorListener onError={() => clearLastScreen(flagStore)}>
+      <NavigationContainer
+        theme={navigationTheme}
+        initialState={restoredState ?? undefined}
+        onStateChange={saveNavigationState}
       >
-        {Object.entries(SCREENS).map(([name, component]) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component as ComponentType}
-          />
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>
+        {/* A modal presentation would appear above the lock cover. */}
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, presentation: 'card' }}
+        >
+          {Object.entries(SCREENS).map(([name, component]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component as ComponentType}
+            />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+      <LockedBackGuard />
+    </RenderErrorListener>
   );
 };
