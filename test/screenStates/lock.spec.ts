@@ -61,7 +61,7 @@ test('lock screen on a device that cannot unlock', async ({
   await captureState('lock-no-passcode');
 
   await setPreviewSetting(page, 'failingSql', '^update');
-  await pressButton(page, 'Continue without the lock');
+  await pressButton(page, 'Continue without lock');
   await page.getByText('The lock couldn’t be turned off').waitFor();
   await captureState('lock-disable-failure');
 
@@ -75,7 +75,7 @@ test('lock settings', async ({ page, captureState }) => {
   await launchPreview(page, createSystem);
   await setPreviewSetting(page, 'isPasscodeMissing', 'true');
   await pressButton(page, 'Settings');
-  await page.getByText('Set a passcode').waitFor();
+  await page.getByText('Set a phone passcode first.').waitFor();
   await captureState('lock-settings-no-passcode');
 
   await setVisibility(page, 'hidden');

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { enableLockFixture } from '../factories/lock';
-import { pressButton, renderApp } from './app';
+import { advanceTimers, pressButton, renderApp } from './app';
 import { createDevice } from './device';
 
 export const createLockedDevice = async (lockGraceSec = 0) => {
@@ -16,3 +16,8 @@ export const renderUnlockedApp = async (device) => {
 
 export const queryLockScreen = () =>
   screen.queryByRole('heading', { name: 'Withal is locked' });
+
+export const resolvePrompt = async (device, result) => {
+  await act(async () => device.authenticator.resolvePrompt(result));
+  await advanceTimers();
+};

@@ -1,25 +1,17 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import Lock from 'lucide-react-native/icons/lock';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import ShieldOff from 'lucide-react-native/icons/shield-off';
+import type { LockState } from '@withal/core/lock';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { Notice } from '../ui';
+import { Text } from '../ui';
 
-const NOTICE_STYLES = {
-  cancelled: { icon: Lock, tone: 'neutral' },
-  failed: { icon: CircleAlert, tone: 'warning' },
-  lockedOut: { icon: Hourglass, tone: 'warning' },
-  noPasscode: { icon: ShieldOff, tone: 'warning' },
-  disableFailed: { icon: CircleAlert, tone: 'warning' },
-  promptTimeout: { icon: RotateCw, tone: 'warning' },
-  loadFailed: { icon: CircleAlert, tone: 'warning' },
-} as const;
-
-type LockNoticeProps = { reason: keyof typeof NOTICE_STYLES };
+type LockNoticeProps = {
+  reason:
+    | NonNullable<LockState['lastOutcome']>
+    | 'disableFailed'
+    | 'loadFailed'
+    | 'promptTimeout';
+};
 
 /** Says why the app is still locked, and what to do next. */
 export const LockNotice = ({ reason }: LockNoticeProps): ReactElement => {
@@ -31,12 +23,14 @@ export const LockNotice = ({ reason }: LockNoticeProps): ReactElement => {
   }, [title]);
 
   return (
-    <Animated.View entering={FadeIn.duration(200)}>
-      <Notice
-        {...NOTICE_STYLES[reason]}
-        title={title}
-        message={t(`lock.screen.notices.${reason}.message`)}
-      />
+    <Animated.View entering={FadeIn.duration(200)} style={{ flexGrow: 1 }}>
+      <View className="w-full max-w-80 gap-1 self-center pb-3">
+        <Text className="text-center font-semibold">{title}</Text>
+        {/* muted-foreground has too little contrast on the backdrop. */}
+        <Text variant="label" className="text-center font-regular">
+          {t(`lock.screen.notices.${reason}.message`)}
+        </Text>
+      </View>
     </Animated.View>
   );
 };

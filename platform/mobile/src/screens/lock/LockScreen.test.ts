@@ -1,9 +1,17 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getLockSettings, PROMPT_RESULT_TIMEOUT_MS } from '@withal/core/lock';
 import { LOCK_SETTINGS_QUERY } from '@withal/test/factories/lock';
-import { advanceTimers, pressButton, renderApp } from '@withal/test/support/app';
+import {
+  advanceTimers,
+  pressButton,
+  renderApp,
+} from '@withal/test/support/app';
 import { backgroundApp } from '@withal/test/support/appState';
-import { createLockedDevice, queryLockScreen } from '@withal/test/support/lock';
+import {
+  createLockedDevice,
+  queryLockScreen,
+  resolvePrompt,
+} from '@withal/test/support/lock';
 import { failStatements } from '@withal/test/support/sqlFaults';
 
 it('does not prompt until Unlock is pressed', async () => {
@@ -18,16 +26,19 @@ it.each([
   ['cancelled', 'Unlock was cancelled'],
   ['failed', 'That didn’t work'],
   ['lockedOut', 'Too many tries'],
-] as const)('explains the result %s and offers Unlock again', async (result, expectedTitle) => {
-  const device = await createLockedDevice();
-  device.authenticator.result = result;
-  await renderApp(device);
+] as const)(
+  'explains the result %s and offers Unlock again',
+  async (result, expectedTitle) => {
+    const device = await createLockedDevice();
+    device.authenticator.result = result;
+    await renderApp(device);
 
-  await pressButton('Unlock');
+    await pressButton('Unlock');
 
-  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Unlock' })).toBeEnabled();
-});
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Unlock' })).toBeEnabled();
+  },
+);
 
 it('still requires authentication after retrying a failed read', async () => {
   const device = await createLockedDevice();
@@ -56,7 +67,7 @@ describe('after the passcode was removed', () => {
   });
 
   it('continues with the lock off', async () => {
-    await pressButton('Continue without the lock');
+    await pressButton('Continue without lock');
 
     expect(screen.getByRole('heading', { name: 'Harbor' })).toBeVisible();
     expect((await getLockSettings(device.database)).appLock).toBe(false);
@@ -66,7 +77,7 @@ describe('after the passcode was removed', () => {
     device.authenticator.isPasscodeSet = true;
     device.authenticator.result = 'failed';
 
-    await pressButton('Continue without the lock');
+    await pressButton('Continue without lock');
 
     expect(queryLockScreen()).toBeVisible();
   });
@@ -83,9 +94,11 @@ describe('after the passcode was removed', () => {
   it('reports a failed write of the setting', async () => {
     failStatements(device, /^update "profile"/);
 
-    await pressButton('Continue without the lock');
+    await pressButton('Continue without lock');
 
-    expect(screen.getByText('The lock couldn’t be turned off')).toBeOnTheScreen();
+    expect(
+      screen.getByText('The lock couldn’t be turned off'),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -113,7 +126,7 @@ describe('a prompt that is still pending after a return', () => {
   it('offers Unlock again when a result arrives after the timeout', async () => {
     await advanceTimers(PROMPT_RESULT_TIMEOUT_MS);
 
-    await act(async () => device.authenticator.resolvePrompt('cancelled'));
+    await resolvePrompt(device, 'cancelled');
 
     expect(screen.getByRole('button', { name: 'Unlock' })).toBeEnabled();
   });

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { LockBackdrop } from '../../components/lock/LockBackdrop';
 import { UnlockControls } from '../../components/lock/UnlockControls';
 import { useSystemInputDismissal } from '../../components/lock/useSystemInputDismissal';
 import { Logo, QueryFallback, Text } from '../../components/ui';
+import { useLayoutMetrics } from '../../hooks';
 import { useLockStore } from '../../stores/lockStore';
 import { PAGE_MARGIN } from '../../theme';
 
@@ -13,6 +17,8 @@ import { PAGE_MARGIN } from '../../theme';
 export const LockScreen = (): ReactElement => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { height } = useSafeAreaFrame();
+  const { fontScale } = useLayoutMetrics();
   const status = useLockStore((state) => state.status);
   useSystemInputDismissal();
 
@@ -21,6 +27,8 @@ export const LockScreen = (): ReactElement => {
   // In the background. The return decides whether the grace period has expired.
   if (status === 'unlocked') return <LockBackdrop />;
 
+  // Independent of the notice, so that the logo stays still between states.
+  const headerHeight = (height - insets.top) / 2 / fontScale;
   return (
     <>
       <LockBackdrop />
@@ -40,13 +48,16 @@ export const LockScreen = (): ReactElement => {
             paddingBottom: insets.bottom + PAGE_MARGIN,
           }}
         >
-          <View className="grow items-center justify-center gap-3 py-6">
+          <View
+            className="items-center justify-end gap-2 pt-6"
+            style={{ minHeight: headerHeight }}
+          >
             <Logo size={104} />
             <Text role="heading" variant="title" className="text-center">
               {t('lock.screen.title')}
             </Text>
           </View>
-          <View className="gap-2.5">
+          <View className="grow justify-end gap-2.5 pt-6">
             <UnlockControls />
           </View>
         </ScrollView>
