@@ -17,6 +17,7 @@ import {
   createLockedDevice,
   queryLockScreen,
   renderUnlockedApp,
+  resolvePrompt,
 } from '../support/lock';
 import { delayStatements, failStatements } from '../support/sqlFaults';
 
@@ -35,11 +36,6 @@ const openConfirmation = () =>
   act(async () => {
     void confirmAction({ title: 'Archive Wren?', confirmLabel: 'Archive' });
   });
-
-const resolvePrompt = async (device, result) => {
-  await act(async () => device.authenticator.resolvePrompt(result));
-  await advanceTimers();
-};
 
 describe('returning from the background', () => {
   it('shows the lock screen without a grace period', async () => {
@@ -79,7 +75,7 @@ describe('returning from the background', () => {
     { lockGraceSec: 300, elapsedSec: 299, isLocked: false },
     { lockGraceSec: 300, elapsedSec: -1, isLocked: true },
   ])(
-    'has isLocked $isLocked after $elapsedSec s of a $lockGraceSec s grace period',
+    'applies a $lockGraceSec s grace period after $elapsedSec s',
     async ({ lockGraceSec, elapsedSec, isLocked }) => {
       const device = await createDeviceWithMember(lockGraceSec);
       await renderUnlockedApp(device);
@@ -192,10 +188,12 @@ describe('while locked', () => {
   it('exposes Unlock as the only control', async () => {
     await backgroundApp(device);
 
-    expect(screen.getByRole(/button|tab|switch|searchbox/)).toHaveAccessibleName('Unlock');
+    expect(
+      screen.getByRole(/button|tab|switch|searchbox/),
+    ).toHaveAccessibleName('Unlock');
   });
 
-  it('hides the content in the way that removes keyboard focus', async () => {
+  it('applies the style that excludes the content from keyboard focus', async () => {
     await backgroundApp(device);
 
     let [element] = queryMountedPrivateText();
