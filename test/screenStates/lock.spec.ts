@@ -46,7 +46,7 @@ test('lock screen after each prompt result', async ({ page, captureState }) => {
   await captureState('lock-authenticating');
   await setVisibility(page, 'hidden');
   await setVisibility(page, 'visible');
-  await page.getByText('The phone isn’t answering').waitFor();
+  await page.getByText('Unlock isn’t responding').waitFor();
   await captureState('lock-prompt-timeout');
 });
 
