@@ -16,7 +16,7 @@ type MemberNotesProps = { memberId: string };
 export const MemberNotes = ({ memberId }: MemberNotesProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDayAndTime } = useDateFormatter();
+  const { formatDay } = useDateFormatter();
   const { data: memberIndex, hasError: hasMemberError } = useMembers();
   const { data: page, hasError } = useDatabaseQuery(listTimelinePage, {
     type: 'notes',
@@ -46,7 +46,7 @@ export const MemberNotes = ({ memberId }: MemberNotesProps): ReactElement => {
         key={note.id}
         note={note}
         membersById={memberIndex.membersById}
-        timeLabel={formatDayAndTime(note.at)}
+        timeLabel={formatDay(note.at)}
       />
     ));
   };
@@ -63,7 +63,7 @@ export const MemberNotes = ({ memberId }: MemberNotesProps): ReactElement => {
         title={t('notes.member.title')}
         action={notes?.length ? seeAllAction : undefined}
       />
-      <View className="gap-2">
+      <View className="gap-3">
         {renderNotes()}
         <Button
           icon={PenLine}

@@ -49,7 +49,9 @@ export const NoteCard = ({
               className="shrink grow font-semibold"
             />
           )}
-          <Text variant="caption">{timeLabel}</Text>
+          <Text variant="caption" className="shrink-0">
+            {timeLabel}
+          </Text>
         </View>
         <HighlightedText
           text={getExcerpt(note.body, searchTerms)}
