@@ -3,8 +3,9 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
 import { PAGE_MARGIN } from '../../theme';
+import { ItemCountContext, ListCell } from './ListCell';
 import { useBottomInset } from './useBottomInset';
 
 const FLOATING_BUTTON_CLEARANCE = 92;
@@ -21,13 +22,26 @@ export const ScreenList = <Item,>(
   props: ScreenListProps<Item>,
 ): ReactElement => {
   const paddingBottom = useBottomInset() + FLOATING_BUTTON_CLEARANCE;
+  const itemCount = props.data?.length ?? 0;
+  const itemCountRef = useRef(itemCount);
+  useLayoutEffect(() => {
+    itemCountRef.current = itemCount;
+  }, [itemCount]);
+
   return (
-    <FlashList
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-      contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom }}
-      {...props}
-    />
+    <ItemCountContext value={itemCountRef}>
+      {' '}
+      <FlashList
+        CellRendererComponent={ListCell}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        contentContainerStyle={{
+          paddingHorizontal: PAGE_MARGIN,
+          paddingBottom,
+        }}
+        {...props}
+      />
+    </ItemCountContext>
   );
 };
