@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from './announceMessage';
 import Toast from 'react-native-toast-message';
 import { createAppStore } from '../stores/createAppStore';
 import { isLockCoverVisible } from '../stores/lockStore';
@@ -27,7 +27,7 @@ export const showToast = (options: ToastOptions): void => {
     props: options,
     visibilityTime: TOAST_DURATION_MS,
   });
-  AccessibilityInfo.announceForAccessibility(options.message);
+  announceMessage(options.message);
 };
 
 export const showDeferredToast = (): void => {

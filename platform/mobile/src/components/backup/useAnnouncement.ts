@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '../../lib/announceMessage';
 
 /** Screen readers do not report content that changes without a navigation. */
 export const useAnnouncement = (message: string): void => {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    announceMessage(message);
   }, [message]);
 };

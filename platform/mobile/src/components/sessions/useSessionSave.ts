@@ -6,7 +6,7 @@ import {
 } from '@withal/core/sessions';
 import { t } from 'i18next';
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '../../lib/announceMessage';
 import {
   showSaveFailure,
   useDateFormatter,
@@ -50,7 +50,7 @@ export const useSessionSave = ({
     // With large text the field can be outside the viewport.
     if (isLargeText)
       showToast({ message: t('sessions.errors.notSaved'), isError: true });
-    AccessibilityInfo.announceForAccessibility(fieldError.message);
+    announceMessage(fieldError.message);
   };
 
   const handleError = (error: unknown): void => {
