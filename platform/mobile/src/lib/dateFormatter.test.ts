@@ -16,7 +16,7 @@ it.each([
 });
 
 it.each([
-  [false, '2:53 PM'],
+  [false, '2:53\u00a0PM'],
   [true, '14:53'],
 ])(
   'formats a time with uses24HourClock %s as %s',

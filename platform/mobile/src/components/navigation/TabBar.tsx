@@ -1,12 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import House from 'lucide-react-native/icons/house';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { cn } from '../../lib/cn';
+import { useTabBarStore } from '../../stores/tabBarStore';
 import { Icon, Text } from '../ui';
 import type { TabRoutes } from './types';
 
@@ -23,6 +25,9 @@ export const TabBar = ({
   insets,
 }: BottomTabBarProps): ReactElement => {
   const { t } = useTranslation();
+  const isVisible = useIsFocused();
+  useEffect(() => useTabBarStore.setState({ isVisible }), [isVisible]);
+
   return (
     <View
       role="tablist"
