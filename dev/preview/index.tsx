@@ -1,6 +1,7 @@
 import type { CanvasKit } from 'canvaskit-wasm';
 import { AppRegistry } from 'react-native';
 import { createPreviewServices } from './createPreviewServices';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 declare const CanvasKitInit: () => Promise<CanvasKit>;
 
@@ -21,4 +22,5 @@ const startPreview = async (): Promise<void> => {
   });
 };
 
+suppressClickAfterDrag();
 void startPreview();
