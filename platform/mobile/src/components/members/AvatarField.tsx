@@ -66,7 +66,7 @@ export const AvatarField = ({
             size={AVATAR_SIZE}
           />
         )}
-        <View className="flex-1 flex-row flex-wrap gap-x-2">
+        <View className="flex-1 flex-row flex-wrap gap-x-2 gap-y-1">
           <Button
             icon={ImageIcon}
             label={t('members.photo.label')}

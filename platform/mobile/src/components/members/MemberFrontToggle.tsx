@@ -19,15 +19,13 @@ export const MemberFrontToggle = ({
   const accent = useAccentColors(member.color);
   const toggleMember = useFrontingToggle();
   const isFronting = openSession !== null;
-  const status = useClockValue((now) => {
-    if (isFronting) {
-      const duration = formatDuration(now - openSession.startAt);
-      return t('members.detail.frontingFor', { duration });
-    }
-    return t(
-      member.isDormant ? 'members.resting' : 'members.detail.notFronting',
-    );
-  });
+  const status = useClockValue((now) =>
+    isFronting
+      ? t('members.detail.frontingFor', {
+          duration: formatDuration(now - openSession.startAt),
+        })
+      : t('members.detail.notFronting'),
+  );
   return (
     <View
       className="flex-row items-center gap-3 rounded-[28px] py-1.5 pl-5 pr-4"

@@ -1,6 +1,7 @@
 import type { Member } from '@withal/common';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
+import { useLayoutMetrics } from '../../hooks';
 import { Text } from '../ui';
 import { formatPronounsAndRole } from './formatPronounsAndRole';
 import { MemberAvatar } from './MemberAvatar';
@@ -12,6 +13,7 @@ export const MemberSummary = ({
   member,
   children,
 }: MemberSummaryProps): ReactElement => {
+  const { isLargeText } = useLayoutMetrics();
   const details = formatPronounsAndRole(member);
   return (
     <View className="flex-1 flex-row items-center gap-3">
@@ -21,7 +23,7 @@ export const MemberSummary = ({
           {member.name}
         </Text>
         {details !== '' && (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={isLargeText ? 2 : 1}>
             {details}
           </Text>
         )}

@@ -5,17 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { ScrollScreen, StackHeader } from '../layout';
 import { Button, EmptyState, IconCircle, QueryFallback } from '../ui';
 
-type RecordFallbackProps = { hasError?: boolean; isMissing?: boolean };
+type RecordFallbackProps = {
+  exit: 'back' | 'close';
+  hasError?: boolean;
+  isMissing?: boolean;
+};
 
 /** Replaces a screen whose record is loading, unreadable or deleted. */
 export const RecordFallback = ({
+  exit,
   hasError = false,
   isMissing = false,
 }: RecordFallbackProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <ScrollScreen header={<StackHeader />}>
+    <ScrollScreen header={<StackHeader exit={exit} />}>
       {isMissing ? (
         <EmptyState
           illustration={<IconCircle icon={CircleDashed} size={80} />}

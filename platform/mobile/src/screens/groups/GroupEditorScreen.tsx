@@ -14,10 +14,12 @@ export const GroupEditorScreen = ({
   const { data: groups, hasError: hasGroupError } =
     useDatabaseQuery(listGroups);
   if (!memberIndex || !groups)
-    return <RecordFallback hasError={hasMemberError || hasGroupError} />;
+    return (
+      <RecordFallback exit="close" hasError={hasMemberError || hasGroupError} />
+    );
 
   const group = groups.find(({ id }) => id === groupId);
-  if (groupId && !group) return <RecordFallback isMissing />;
+  if (groupId && !group) return <RecordFallback exit="close" isMissing />;
 
   return (
     <GroupForm

@@ -21,7 +21,13 @@ export const MemberDetailScreen = ({
     memberId,
   );
   if (hasError || !detail)
-    return <RecordFallback hasError={hasError} isMissing={detail === null} />;
+    return (
+      <RecordFallback
+        exit="back"
+        hasError={hasError}
+        isMissing={detail === null}
+      />
+    );
 
   const { member, groups, openSession, relatedMembers } = detail;
   return (

@@ -14,10 +14,12 @@ export const MemberEditorScreen = ({
   const { data: groups, hasError: hasGroupError } =
     useDatabaseQuery(listGroups);
   if (!memberIndex || !groups)
-    return <RecordFallback hasError={hasMemberError || hasGroupError} />;
+    return (
+      <RecordFallback exit="close" hasError={hasMemberError || hasGroupError} />
+    );
 
   const member = memberIndex.members.find(({ id }) => id === memberId);
-  if (memberId && !member) return <RecordFallback isMissing />;
+  if (memberId && !member) return <RecordFallback exit="close" isMissing />;
 
   const usedColors = memberIndex.members.map(({ color }) => color);
   return (

@@ -13,12 +13,17 @@ export const RelationshipEditorScreen = ({
   const { data: relationships, hasError: hasRelationshipError } =
     useDatabaseQuery(listMemberRelationships, memberId);
   if (!memberIndex || !relationships)
-    return <RecordFallback hasError={hasMemberError || hasRelationshipError} />;
+    return (
+      <RecordFallback
+        exit="close"
+        hasError={hasMemberError || hasRelationshipError}
+      />
+    );
 
   const member = memberIndex.membersById.get(memberId);
   const relationship = relationships.find(({ id }) => id === relationshipId);
   if (!member || (relationshipId && !relationship))
-    return <RecordFallback isMissing />;
+    return <RecordFallback exit="close" isMissing />;
 
   return (
     <RelationshipForm
