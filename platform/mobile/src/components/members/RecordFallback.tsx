@@ -6,7 +6,7 @@ import { ScrollScreen, StackHeader } from '../layout';
 import { Button, EmptyState, IconCircle, QueryFallback } from '../ui';
 
 type RecordFallbackProps = {
-  exit: 'back' | 'close';
+  exit?: 'back' | 'close';
   hasError?: boolean;
   isMissing?: boolean;
 };
