@@ -49,6 +49,7 @@ export const useCloudTransfer = (): CloudTransfer => {
       try {
         await runTask(context, { signal: controller.signal, onProgress });
       } catch (error) {
+        // Handled here so that queries also refresh, which detects a lost key.
         setFailure(getCloudFailure(error));
         if (direction === 'upload' && hasCloudErrorCode(error, 'cancelled'))
           showToast({ message: t('cloud.save.cancelled') });
