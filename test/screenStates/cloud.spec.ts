@@ -3,11 +3,7 @@ import { CREATED_AT_HEADER, VERSION_HEADER } from '@withal/common/cloud';
 import { formatRecoveryCode, setUpCloudSave } from '@withal/core/cloud';
 import { loadDemoData } from '@withal/core/demo';
 import { createProfile } from '@withal/core/profile';
-import {
-  completeCloudSetup,
-  openCloudSave,
-  submitRestoreForm,
-} from '../browser/cloudSave';
+import { openCloudSave, submitRestoreForm } from '../browser/cloudSave';
 import { test } from '../browser/fixtures';
 import {
   enterText,
@@ -51,19 +47,18 @@ const mockCloudCopy = async (page: Page) => {
 const createEmptySystem = (context) =>
   createProfile(context, { name: 'Harbor' });
 
-/** The key is missing unless storeCloudKey is called too. */
-const launchWithSavedDemoData = (page: Page, serverUrl: string) =>
-  launchPreview(page, async (context) => {
-    await loadDemoData(context);
-    await setUpCloudSave(context, { ...CLOUD_ACCESS, serverUrl });
-    await saveBackupFixture(context);
-  });
-
+/** launchPreview copies the arranged database, but not the secure store. */
 const storeCloudKey = (page: Page) =>
   page.evaluate(
     (keyHex) => localStorage.setItem('keychain.cloudKey', keyHex),
-    CLOUD_ACCESS.keyHex,
+    OTHER_CLOUD_ACCESS.keyHex,
   );
+
+const launchWithCloudSave = (page: Page, serverUrl: string) =>
+  launchPreview(page, async (context) => {
+    await createEmptySystem(context);
+    await setUpCloudSave(context, { ...OTHER_CLOUD_ACCESS, serverUrl });
+  });
 
 test('Cloud Save setup', async ({ page, captureState }) => {
   await launchPreview(page, createEmptySystem);
@@ -80,10 +75,11 @@ test('Cloud Save setup', async ({ page, captureState }) => {
   await captureState('cloud-setup-mismatch');
 });
 
-test('Cloud Save failures', async ({ page, captureState }) => {
-  await launchPreview(page, createEmptySystem);
+test('Cloud Save failures', async ({ page, baseURL, captureState }) => {
+  await launchWithCloudSave(page, baseURL);
+  await storeCloudKey(page);
   await openCloudSave(page);
-  await completeCloudSetup(page);
+  await page.getByText('No backup yet').waitFor();
   await captureState('cloud-never-saved');
 
   for (const [status, title, stateName] of [
@@ -103,7 +99,14 @@ test('Cloud Save failures', async ({ page, captureState }) => {
 });
 
 test('Cloud Save backup', async ({ page, baseURL, captureState }) => {
-  await launchWithSavedDemoData(page, baseURL);
+  await launchPreview(page, async (context) => {
+    await loadDemoData(context);
+    await setUpCloudSave(context, {
+      ...OTHER_CLOUD_ACCESS,
+      serverUrl: baseURL,
+    });
+    await saveBackupFixture(context);
+  });
   await storeCloudKey(page);
   await openCloudSave(page);
   await page.getByText('Last backup').waitFor();
@@ -129,7 +132,7 @@ test('Cloud Save backup', async ({ page, baseURL, captureState }) => {
 });
 
 test('Cloud Save without a key', async ({ page, baseURL, captureState }) => {
-  await launchWithSavedDemoData(page, baseURL);
+  await launchWithCloudSave(page, baseURL);
   await openCloudSave(page);
   await page.getByText('Recovery code needed').waitFor();
   await captureState('cloud-key-missing');
@@ -146,10 +149,10 @@ test('Cloud Save without a key', async ({ page, baseURL, captureState }) => {
   await captureState('cloud-delete-failed');
 });
 
-test('Cloud Save restore', async ({ page, captureState }) => {
-  await launchPreview(page, createEmptySystem);
+test('Cloud Save restore', async ({ page, baseURL, captureState }) => {
+  await launchWithCloudSave(page, baseURL);
+  await storeCloudKey(page);
   await openCloudSave(page);
-  await completeCloudSetup(page);
   await pressButton(page, 'Restore a different backup');
   await captureState('cloud-restore');
   await submitRestoreForm(page, { backupId: '7c1e', recoveryCode: '9f2c' });
@@ -179,4 +182,12 @@ test('Cloud Save restore', async ({ page, captureState }) => {
   await mockPendingResponse(page);
   await pressButton(page, 'Find my backup');
   await captureState('cloud-downloading');
+});
+
+test('Clear all with a cloud copy', async ({ page, baseURL, captureState }) => {
+  await launchWithCloudSave(page, baseURL);
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Clear all local data');
+  await page.getByText('Your cloud backup stays').waitFor();
+  await captureState('cloud-clear-all');
 });

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatFileSize } from '../../lib/quantities';
 import { useAnnouncement } from '../backup/useAnnouncement';
+import { useReauthentication } from '../lock';
 import { Notice } from '../ui';
 import type { CloudFailure } from './cloudFailure';
 
@@ -16,11 +17,12 @@ export const CloudFailureNotice = ({
 }: CloudFailureNoticeProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const runAuthenticated = useReauthentication();
   const title = t(`cloud.errors.${failure}.title`);
   const suggestsExport = failure === 'tooLarge' || failure === 'storageFull';
   const exportAction = {
     label: t('cloud.exportInstead'),
-    onPress: () => navigation.navigate('ExportBackup'),
+    onPress: () => runAuthenticated(() => navigation.navigate('ExportBackup')),
   };
 
   useAnnouncement(title);

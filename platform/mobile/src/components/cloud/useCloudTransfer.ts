@@ -1,7 +1,7 @@
 import { hasCloudErrorCode } from '@withal/core/cloud';
 import type { CoreContext, TransferOptions } from '@withal/core/services';
 import { t } from 'i18next';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useMutation } from '../../hooks';
 import { hideToast, showToast } from '../../lib/toasts';
 import { getCloudFailure, type CloudFailure } from './cloudFailure';
@@ -36,10 +36,12 @@ export const useCloudTransfer = (): CloudTransfer => {
     null,
   );
   const [failure, setFailure] = useState<CloudFailure | null>(null);
+  const controllerRef = useRef<AbortController | null>(null);
 
   const [runTransfer, isRunning] = useMutation(
     async (context, direction: TransferDirection, runTask: TransferTask) => {
       const controller = new AbortController();
+      controllerRef.current = controller;
       const onProgress = (fraction: number): void =>
         setActiveTransfer({ direction, fraction, controller });
       // A toast would cover Cancel.
@@ -56,6 +58,10 @@ export const useCloudTransfer = (): CloudTransfer => {
       }
     },
   );
+
+  // A slow deletion can turn Cloud Save off, and unmount the caller, after a
+  // transfer has started. An upload must not then recreate the cloud copy.
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   return {
     activeTransfer: isRunning ? activeTransfer : null,

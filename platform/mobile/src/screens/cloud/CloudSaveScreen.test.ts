@@ -145,6 +145,19 @@ describe('Back up now', () => {
     },
   );
 
+  it('leads to Export when the backup is too large', async () => {
+    const device = await createSavedDevice();
+    device.cloudStore.setFailure('tooLarge');
+    await openCloudSave(device);
+    await pressButton('Back up now');
+
+    await pressButton('Export backup');
+
+    expect(
+      screen.getByRole('heading', { name: 'Export backup' }),
+    ).toBeOnTheScreen();
+  });
+
   it('asks before saving under half the records of the last save', async () => {
     const device = await createSavedDevice();
     await device.database.deleteFrom('notes').execute();
@@ -205,6 +218,21 @@ describe('turning Cloud Save off', () => {
       expect(device.cloudStore.objects.size).toBe(expectedObjectCount);
     },
   );
+
+  it('stops an upload that started during a slow deletion', async () => {
+    const device = await createCloudDevice();
+    device.cloudStore.setDelay(1_000);
+    await openCloudSave(device);
+    await pressButton('Forget and delete cloud backup');
+    await pressButton('Forget and delete');
+
+    await pressButton('Back up now');
+    // The deletion finishes in the first interval, the upload would in the second.
+    await advanceTimers(1_000);
+    await advanceTimers(1_000);
+
+    expect(findCloudObject(device)).toBeUndefined();
+  });
 
   it('reports a deletion that did not reach the server', async () => {
     const device = await createSavedDevice();
