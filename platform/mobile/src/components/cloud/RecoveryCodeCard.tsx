@@ -7,6 +7,9 @@ import { cn } from '../../lib/cn';
 import { Text } from '../ui';
 import { CredentialCard } from './CredentialCard';
 
+// In narrower columns a group would wrap, which obscures the reading order.
+const MIN_TWO_COLUMN_WIDTH = 320;
+
 const formatGroup = (group: string): string =>
   `${group.slice(0, 4)} ${group.slice(4)}`;
 
@@ -16,8 +19,9 @@ export const RecoveryCodeCard = ({
   keyHex,
 }: RecoveryCodeCardProps): ReactElement => {
   const { t } = useTranslation();
-  const { isCompact, isLargeText } = useLayoutMetrics();
-  const isNarrowColumn = isCompact && !isLargeText;
+  const { width, fontScale, isCompact } = useLayoutMetrics();
+  const isSingleColumn = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const isNarrowColumn = isCompact && !isSingleColumn;
   return (
     <CredentialCard
       credential="recoveryCode"
@@ -36,7 +40,7 @@ export const RecoveryCodeCard = ({
             })}
             className={cn(
               'grow flex-row items-center rounded-field bg-muted py-2.5',
-              isLargeText ? 'w-full' : 'w-2/5',
+              isSingleColumn ? 'w-full' : 'w-2/5',
               isNarrowColumn ? 'gap-1.5 px-2' : 'gap-3 px-3',
             )}
           >
