@@ -184,5 +184,6 @@ test('Safety copies', async ({ page, captureState }) => {
   await pressButton(page, /^Delete the copy from Nov/);
   await pressButton(page, 'Delete');
   await waitForHeading(page, 'No safety copies yet');
+  await page.getByText('Safety copy deleted').waitFor({ state: 'hidden' });
   await captureState('backup-safety-copies-empty');
 });

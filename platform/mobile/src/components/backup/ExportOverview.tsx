@@ -28,6 +28,9 @@ export const ExportOverview = (): ReactElement => {
           description={t('backup.export.contents.deletedDetail')}
         />
       </ListSection>
+      <Text variant="caption" className="px-1 pb-1">
+        {t('backup.export.volumesHint')}
+      </Text>
       <Notice
         icon={LockOpen}
         tone="warning"

@@ -25,10 +25,11 @@ export const ImportFlow = ({ source }: ImportFlowProps): ReactElement => {
   );
   const retryButton = <Button label={t('common.retry')} onPress={retryRead} />;
 
+  // The keys reset the scroll offset between states.
   switch (state.status) {
     case 'reading':
       return (
-        <ScrollScreen header={<ImportHeader />}>
+        <ScrollScreen key={state.status} header={<ImportHeader />}>
           <ProgressView
             icon={FileSearch}
             title={t('backup.read.progressTitle')}
@@ -40,6 +41,7 @@ export const ImportFlow = ({ source }: ImportFlowProps): ReactElement => {
     case 'failed':
       return (
         <ScrollScreen
+          key={state.status}
           header={<ImportHeader />}
           footer={source.isPickedFile ? pickButton : retryButton}
         >
@@ -54,6 +56,7 @@ export const ImportFlow = ({ source }: ImportFlowProps): ReactElement => {
     case 'invalid':
       return (
         <ScrollScreen
+          key={state.status}
           header={<ImportHeader />}
           footer={source.isPickedFile && pickButton}
         >

@@ -1,18 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
-import {
-  importBackup,
-  type Backup,
-  type ImportMode,
-  type ImportPreview,
-  type ImportResult,
-} from '@withal/core/backup';
+import type { Backup, ImportPreview } from '@withal/core/backup';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showSaveFailure, useMutation } from '../../hooks';
-import { hideToast } from '../../lib/toasts';
 import type { ImportSource } from '../../stores/importStore';
 import { ScrollScreen } from '../layout';
 import { Button, Notice } from '../ui';
@@ -21,12 +13,7 @@ import { ImportHeader } from './ImportHeader';
 import { ImportResultView } from './ImportResultView';
 import { ProgressView } from './ProgressView';
 import { StatusMessage } from './StatusMessage';
-
-type ImportState =
-  | { status: 'idle' }
-  | { status: 'importing'; fraction: number }
-  | { status: 'failed'; mode: ImportMode }
-  | { status: 'imported'; mode: ImportMode; result: ImportResult };
+import { useImportMutation } from './useImportMutation';
 
 type ImportRunnerProps = {
   source: ImportSource;
@@ -41,38 +28,10 @@ export const ImportRunner = ({
   preview,
 }: ImportRunnerProps): ReactElement => {
   const { t } = useTranslation();
-  const [state, setState] = useState<ImportState>({ status: 'idle' });
-  const [hasCallbackFailed, setHasCallbackFailed] = useState(false);
+  const { state, hasCallbackFailed, runImport, runImportedCallback } =
+    useImportMutation(source, backup);
 
-  const [runImportedCallback] = useMutation(
-    async (context) => {
-      await source.onImported?.(context);
-      setHasCallbackFailed(false);
-    },
-    {
-      onError: () => {
-        // The notice is already visible during a retry, so a toast reports it.
-        if (hasCallbackFailed) showSaveFailure();
-        setHasCallbackFailed(true);
-      },
-    },
-  );
-
-  const [runImport] = useMutation(async (context, mode: ImportMode) => {
-    const onProgress = (fraction: number): void =>
-      setState({ status: 'importing', fraction });
-    // An Undo that is still offered would write rows from before the import.
-    hideToast();
-    onProgress(0);
-    try {
-      const result = await importBackup(context, backup, { mode, onProgress });
-      await runImportedCallback();
-      setState({ status: 'imported', mode, result });
-    } catch {
-      setState({ status: 'failed', mode });
-    }
-  });
-
+  // The import holds the database connection, so no other screen could load.
   usePreventRemove(state.status === 'importing', () => undefined);
 
   switch (state.status) {

@@ -3,6 +3,7 @@ import type { RecordCounts } from '@withal/core/backup';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLayoutMetrics } from '../../hooks';
 import { formatNumber } from '../../lib/quantities';
 import { StatRow } from '../ui';
 
@@ -12,16 +13,40 @@ export const RecordCountGrid = ({
   counts,
 }: RecordCountGridProps): ReactElement => {
   const { t } = useTranslation();
+  const { isLargeText } = useLayoutMetrics();
   const createStat = (recordType: RecordType) => ({
     label: t(`backup.countLabels.${recordType}`, { count: counts[recordType] }),
     value: formatNumber(counts[recordType]),
   });
-  const firstRowStats = [createStat('members'), createStat('groups')];
-  if (counts.relationships > 0) firstRowStats.push(createStat('relationships'));
+
+  // StatRow sizes its cards by content, which would misalign the two rows.
+  const renderPair = (left: RecordType, right: RecordType): ReactElement =>
+    isLargeText ? (
+      <StatRow stats={[createStat(left), createStat(right)]} />
+    ) : (
+      <View className="flex-row gap-2">
+        {[left, right].map((recordType) => (
+          <View key={recordType} className="flex-1">
+            <StatRow stats={[createStat(recordType)]} />
+          </View>
+        ))}
+      </View>
+    );
+
   return (
     <View className="gap-2">
-      <StatRow stats={firstRowStats} />
-      <StatRow stats={[createStat('sessions'), createStat('notes')]} />
+      {counts.relationships > 0 ? (
+        <StatRow
+          stats={[
+            createStat('members'),
+            createStat('groups'),
+            createStat('relationships'),
+          ]}
+        />
+      ) : (
+        renderPair('members', 'groups')
+      )}
+      {renderPair('sessions', 'notes')}
     </View>
   );
 };

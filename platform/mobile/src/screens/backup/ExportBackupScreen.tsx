@@ -22,10 +22,12 @@ export const ExportBackupScreen = (): ReactElement => {
   // The export holds the database connection, so no other screen could load.
   usePreventRemove(state.status === 'exporting', () => undefined);
 
+  // The keys reset the scroll offset between states.
   switch (state.status) {
     case 'idle':
       return (
         <ScrollScreen
+          key={state.status}
           header={header}
           footer={<ExportButtons isPrimary onExport={runExport} />}
         >
@@ -35,7 +37,7 @@ export const ExportBackupScreen = (): ReactElement => {
       );
     case 'exporting':
       return (
-        <ScrollScreen>
+        <ScrollScreen key={state.status}>
           <ProgressView
             icon={Share}
             title={t('backup.export.progressTitle')}
@@ -47,6 +49,7 @@ export const ExportBackupScreen = (): ReactElement => {
     case 'failed':
       return (
         <ScrollScreen
+          key={state.status}
           header={header}
           footer={
             <Button
