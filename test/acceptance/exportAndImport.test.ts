@@ -1,16 +1,20 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { addAvatars, dumpTables } from '../factories/backupDevice';
+import { createBackupFile } from '../factories/backupFile';
 import { createGroupFixture } from '../factories/groups';
 import { createMemberFixture } from '../factories/members';
 import { createNoteFixture } from '../factories/notes';
-import { enterText, pressButton } from '../support/app';
+import { advanceTimers, enterText, pressButton } from '../support/app';
 import {
   chooseReplaceAll,
   openSettings,
+  pickBackupFile,
   pickDocuments,
   shareBackup,
 } from '../support/backup';
 import { createDevice } from '../support/device';
+import { delayStatements } from '../support/sqlFaults';
 
 it('restores the same records after export, Clear all and Replace all', async () => {
   const device = await createDevice();
@@ -36,3 +40,33 @@ it('restores the same records after export, Clear all and Replace all', async ()
   expect(await dumpTables(device)).toEqual(expectedTables);
   expect(screen.getByRole('switch', { name: 'Émile' })).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  const pressAndroidBack = async () => {
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    await advanceTimers();
+  };
+
+  it('ignores Back during an import', async () => {
+    const device = await createDevice();
+    await openSettings(device);
+    await pickBackupFile(device, createBackupFile());
+    delayStatements(device, /COMMIT/, 5_000);
+    await pressButton('Merge');
+
+    await pressAndroidBack();
+
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  });
+
+  it('opens Home on Back after an import', async () => {
+    const device = await createDevice();
+    await openSettings(device);
+    await pickBackupFile(device, createBackupFile());
+    await pressButton('Merge');
+
+    await pressAndroidBack();
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+}
