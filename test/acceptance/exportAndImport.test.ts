@@ -1,11 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { addAvatars, dumpTables } from '../factories/backupDevice';
 import { createBackupFile } from '../factories/backupFile';
 import { createGroupFixture } from '../factories/groups';
 import { createMemberFixture } from '../factories/members';
 import { createNoteFixture } from '../factories/notes';
-import { advanceTimers, enterText, pressButton } from '../support/app';
+import { enterText, pressButton } from '../support/app';
+import { pressAndroidBack } from '../support/appState';
 import {
   chooseReplaceAll,
   openSettings,
@@ -42,11 +43,6 @@ it('restores the same records after export, Clear all and Replace all', async ()
 });
 
 if (Platform.OS === 'android') {
-  const pressAndroidBack = async () => {
-    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
-    await advanceTimers();
-  };
-
   it('ignores Back during an import', async () => {
     const device = await createDevice();
     await openSettings(device);
