@@ -1,4 +1,4 @@
-import { openCoreContext } from '@withal/core/launch';
+import { deleteUnusedFiles, openCoreContext } from '@withal/core/launch';
 import { createFakeAuthenticator } from '../fakes/authenticator';
 import { createFakeClock } from '../fakes/clock';
 import { createFakeCloudStore } from '../fakes/cloudStore';
@@ -38,4 +38,11 @@ export const createTestContext = async () => {
   };
   const { database } = await openCoreContext(services);
   return { ...services, database };
+};
+
+/** Runs what the app runs at launch, and waits for its file clean-up. */
+export const launchCore = async (services) => {
+  const context = await openCoreContext(services);
+  await deleteUnusedFiles(context);
+  return context;
 };

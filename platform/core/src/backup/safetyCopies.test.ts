@@ -20,7 +20,6 @@ import {
   listSafetyCopies,
   readSafetyCopy,
 } from '.';
-import { openCoreContext } from '../launch';
 
 const localFile = createBackupFile({
   members: [createMemberRecord({ isDemo: true })],
@@ -124,7 +123,7 @@ it('keeps a copy at a launch years later', async () => {
   const context = await createContextWithCopy();
   context.clock.advanceTime(1_000 * DAY_MS);
 
-  await openCoreContext(context);
+  await launchCore(context);
 
   expect(await listSafetyCopies(context.fileStore)).toHaveLength(1);
 });
@@ -135,7 +134,7 @@ it('keeps a copy whose manifest cannot be read at launch', async () => {
     new Error('EIO'),
   );
 
-  await openCoreContext(context);
+  await launchCore(context);
 
   expect(await listSafetyCopies(context.fileStore)).toHaveLength(1);
 });

@@ -15,9 +15,9 @@ import {
   importBackupFile,
 } from '@withal/test/factories/backupFile';
 import { createNoteFixture } from '@withal/test/factories/notes';
-import { createCoreServices } from '@withal/test/support/context';
+import { createCoreServices, launchCore } from '@withal/test/support/context';
 import { expect, it, vi } from 'vitest';
-import { clearAllData, openCoreContext } from '.';
+import { clearAllData } from '.';
 import { exportBackup } from '../backup';
 import { findNote, saveNoteDraft } from '../notes';
 import { createProfile, findProfile } from '../profile';
@@ -31,7 +31,7 @@ const file = createBackupFile({
 
 /** MARKER is in a note, a draft, an export and a safety copy. */
 const createDevice = async () => {
-  const context = await openCoreContext(await createCoreServices());
+  const context = await launchCore(await createCoreServices());
   await importBackupFile(context, file);
   await saveNoteDraft(context, null, { title: '', body: MARKER, at: 0 });
   await exportBackup(context, { includeDemo: true });
@@ -78,7 +78,7 @@ it("leaves none of the user's text in the reopened storage", async () => {
 
   await clearAllData(context);
 
-  expect(await inspectDevice(await openCoreContext(context))).toEqual(ERASED);
+  expect(await inspectDevice(await launchCore(context))).toEqual(ERASED);
 });
 
 it.each([
@@ -127,7 +127,7 @@ it.each([
       );
       return {
         ...result,
-        state: await inspectDevice(await openCoreContext(context)),
+        state: await inspectDevice(await launchCore(context)),
       };
     });
 
@@ -143,10 +143,10 @@ it('keeps a diary that was started while the flag could not be cleared', async (
   const context = await createDevice();
   const clearFlags = rejectCalls(context.flagStore, 'clearFlags');
   await expect(clearAllData(context)).rejects.toThrow('injected failure');
-  await createProfile(await openCoreContext(context), { name: 'Lighthouse' });
+  await createProfile(await launchCore(context), { name: 'Lighthouse' });
   clearFlags.mockRestore();
 
-  const { database } = await openCoreContext(context);
+  const { database } = await launchCore(context);
 
   expect(await findProfile(database)).toMatchObject({ name: 'Lighthouse' });
 });
@@ -162,10 +162,10 @@ it.each([
     await expect(clearAllData(context)).rejects.toThrow('injected failure');
     deletePath.mockRestore();
     const method = rejectCalls(context[serviceName], methodName);
-    const note = await createNoteFixture(await openCoreContext(context));
+    const note = await createNoteFixture(await launchCore(context));
     method.mockRestore();
 
-    const { database } = await openCoreContext(context);
+    const { database } = await launchCore(context);
 
     expect(await findNote(database, note.id)).toEqual(note);
   },

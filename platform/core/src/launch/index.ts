@@ -1,2 +1,3 @@
 export { clearAllData } from './clearAllData';
+export * from './deleteUnusedFiles';
 export * from './openCoreContext';

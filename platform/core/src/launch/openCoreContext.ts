@@ -1,6 +1,4 @@
-import { deletePartialSafetyCopies } from '../backup';
 import { openDatabase } from '../database';
-import { deleteUnreferencedAvatars } from '../members';
 import { findProfile } from '../profile';
 import { purgeExpiredRecords } from '../retention';
 import type { CoreContext, CoreServices } from '../services';
@@ -51,29 +49,12 @@ const cancelFailedClearAll = async ({
   await database.updateTable('profile').set({ setupComplete: 1 }).execute();
 };
 
-const emptyCacheDirectory = async ({
-  fileStore,
-}: CoreContext): Promise<void> => {
-  await fileStore.deletePath(fileStore.cacheDirectory);
-  await fileStore.createDirectory(fileStore.cacheDirectory);
-};
-
-// Files come first: on a full disk they free the space that the purge needs.
-const HOUSEKEEPING_TASKS = [
-  emptyCacheDirectory,
-  deletePartialSafetyCopies,
-  deleteUnreferencedAvatars,
-  purgeExpiredRecords,
-];
-
 /** Prepares the device's storage, at launch and again after clearAllData. */
 export const openCoreContext = async (
   services: CoreServices,
 ): Promise<CoreContext> => {
   const context = await resumeClearAll(await openStorage(services));
   await cancelFailedClearAll(context);
-  for (const runTask of HOUSEKEEPING_TASKS) {
-    await runTask(context).catch(ignoreError);
-  }
+  await purgeExpiredRecords(context).catch(ignoreError);
   return context;
 };

@@ -1,5 +1,5 @@
 import { DatabaseVersionError } from '@withal/core/database';
-import { openCoreContext } from '@withal/core/launch';
+import { deleteUnusedFiles, openCoreContext } from '@withal/core/launch';
 import type { CoreContext } from '@withal/core/services';
 import {
   useCallback,
@@ -34,6 +34,10 @@ export const CoreProvider = ({ children }: PropsWithChildren): ReactNode => {
       ),
     );
   }, [isOpening, services]);
+
+  useEffect(() => {
+    if (context) void deleteUnusedFiles(context);
+  }, [context]);
 
   const restartApp = useCallback(() => {
     setContext(null);

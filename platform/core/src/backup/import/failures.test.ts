@@ -16,7 +16,7 @@ import {
   createSessionRecord,
   importBackupFile,
 } from '@withal/test/factories/backupFile';
-import { createCoreServices } from '@withal/test/support/context';
+import { createCoreServices, launchCore } from '@withal/test/support/context';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { listSafetyCopies, readSafetyCopy } from '..';
 import { sql } from '../../database';
@@ -91,7 +91,7 @@ describe.each([
       const result = await runWithFailure(context, { callIndex, isCrash }, () =>
         importBackupFile(context, newFile, mode),
       );
-      const storage = await inspectStorage(await openCoreContext(context));
+      const storage = await inspectStorage(await launchCore(context));
       await context.sqlExecutor.close();
       return { ...result, ...storage };
     });

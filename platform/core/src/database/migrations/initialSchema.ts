@@ -104,6 +104,7 @@ export const INITIAL_SCHEMA: Migration = [
     CHECK ((deletedAt IS NULL) = (purgeAt IS NULL))
   ) STRICT`,
   `CREATE UNIQUE INDEX notesByTime ON notes (at, id)`,
+  `CREATE INDEX notesDemo ON notes (id) WHERE isDemo = 1`,
   `CREATE INDEX notesByPurge ON notes (purgeAt) WHERE purgeAt IS NOT NULL`,
 
   // noteAt copies notes.at, so that one index serves a member's notes in time

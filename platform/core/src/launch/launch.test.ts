@@ -1,13 +1,12 @@
-import { readdirSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { DAY_MS } from '@withal/common';
 import { createContextFromFile } from '@withal/test/factories/backupDevice';
 import {
   createBackupFile,
   createNoteRecord,
 } from '@withal/test/factories/backupFile';
-import { createCoreServices } from '@withal/test/support/context';
+import { createCoreServices, launchCore } from '@withal/test/support/context';
 import { expect, it, vi } from 'vitest';
-import { openCoreContext } from '.';
 import { exportBackup } from '../backup';
 import { sql } from '../database';
 import { findNote } from '../notes';
@@ -19,7 +18,7 @@ const createContext = () =>
   createContextFromFile(createBackupFile({ notes: [deletedNote] }));
 
 it('purges nothing right after an old backup was imported', async () => {
-  const { database } = await openCoreContext(await createContext());
+  const { database } = await launchCore(await createContext());
 
   expect(await findNote(database, deletedNote.id)).not.toBeNull();
 });
@@ -28,25 +27,25 @@ it('purges expired records', async () => {
   const context = await createContext();
   context.clock.advanceTime(30 * DAY_MS);
 
-  const { database } = await openCoreContext(context);
+  const { database } = await launchCore(context);
 
   expect(await findNote(database, deletedNote.id)).toBeNull();
 });
 
-it('empties the cache directory', async () => {
+it('deletes the cache directory', async () => {
   const context = await createContext();
   await exportBackup(context, { includeDemo: false });
 
-  await openCoreContext(context);
+  await launchCore(context);
 
-  expect(readdirSync(context.fileStore.cacheDirectory)).toEqual([]);
+  expect(existsSync(context.fileStore.cacheDirectory)).toBe(false);
 });
 
 it('deletes the Cloud Save key of a previous installation', async () => {
   const services = await createCoreServices();
   await services.secureStore.setCloudKey('ab'.repeat(32));
 
-  await openCoreContext(services);
+  await launchCore(services);
 
   expect(await services.secureStore.getCloudKey()).toBeNull();
 });
@@ -61,7 +60,7 @@ it.each([
     new Error('EIO'),
   );
 
-  const { database } = await openCoreContext(context);
+  const { database } = await launchCore(context);
 
   expect(await findProfile(database)).toMatchObject({ name: 'Harbor' });
 });
@@ -71,7 +70,7 @@ it('opens the diary although the database rejects every write', async () => {
   context.clock.advanceTime(30 * DAY_MS);
   await sql`PRAGMA query_only = ON`.execute(context.database);
 
-  const { database } = await openCoreContext(context);
+  const { database } = await launchCore(context);
 
   expect(await findProfile(database)).toMatchObject({ name: 'Harbor' });
 });
