@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { DAY_MS } from '@withal/common';
 import { loadDemoData } from '@withal/core/demo';
 import { createProfile } from '@withal/core/profile';
+import { chooseFiles } from '../browser/files';
 import { test } from '../browser/fixtures';
 import {
   launchPreview,
@@ -35,17 +36,12 @@ const openSettings = async (page: Page, arrangeData) => {
   await pressButton(page, 'Settings');
 };
 
-const pickFile = async (page: Page, buttonName: string, file: unknown) => {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (
-    await fileChooser
-  ).setFiles({
+const pickFile = (page: Page, buttonName: string, file: unknown) =>
+  chooseFiles(page, buttonName, {
     name: 'withal-backup-2027-01-08.json',
     mimeType: 'application/json',
     buffer: Buffer.from(JSON.stringify(file)),
   });
-};
 
 test('Export', async ({ page, captureState }) => {
   await openSettings(page, loadDemoData);
@@ -54,7 +50,7 @@ test('Export', async ({ page, captureState }) => {
   await captureState('backup-export');
 
   await pressControl(page, 'switch', 'Include demo data');
-  await setPreviewSetting(page, 'failingSql', 'update "profile"');
+  await setPreviewSetting(page, 'failingSql', 'BEGIN');
   await pressButton(page, 'Share');
   await waitForHeading(page, 'The backup wasn’t made');
   await captureState('backup-export-failure');
@@ -70,7 +66,7 @@ test('Export', async ({ page, captureState }) => {
 
   await pressButton(page, 'Done');
   await pressButton(page, /^Export backup/);
-  await setPreviewSetting(page, 'pendingSql', 'update "profile"');
+  await setPreviewSetting(page, 'pendingSql', 'COMMIT');
   await pressButton(page, 'Share');
   await captureState('backup-export-progress');
 });

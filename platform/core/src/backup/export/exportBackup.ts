@@ -25,13 +25,20 @@ export const exportBackup = (
       const files = await writeVolumes(fileStore, snapshot, outputDirectory, {
         onProgress,
       });
-      await transaction
-        .updateTable('profile')
-        .set({ lastExportAt: exportedAt })
-        .execute();
       return { files, counts: getRecordCounts(snapshot) };
     } catch (error) {
       await fileStore.deletePath(outputDirectory);
       throw error;
     }
   });
+
+/** Call it once the files have been saved or passed to the share sheet. */
+export const updateLastExportAt = async ({
+  clock,
+  database,
+}: CoreContext): Promise<void> => {
+  await database
+    .updateTable('profile')
+    .set({ lastExportAt: clock.getTime() })
+    .execute();
+};

@@ -1,4 +1,8 @@
-import { exportBackup, type ExportResult } from '@withal/core/backup';
+import {
+  exportBackup,
+  updateLastExportAt,
+  type ExportResult,
+} from '@withal/core/backup';
 import type { CoreContext, FileEntry } from '@withal/core/services';
 import { t } from 'i18next';
 import { useState } from 'react';
@@ -78,6 +82,9 @@ export const useBackupExport = (
           result.files,
           destination,
         );
+        // The files are delivered even if their date cannot be stored.
+        if (delivery === 'saved' || delivery === 'shareSheetClosed')
+          await updateLastExportAt(context).catch(() => undefined);
         if (delivery) setState({ status: 'exported', result, delivery });
       } catch {
         setState({ status: 'failed', destination });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { findProfile } from '@withal/core/profile';
 import { addLargeAvatarMembers } from '@withal/test/factories/largeAvatars';
 import {
   createDemoMemberFixture,
@@ -88,6 +89,28 @@ it('says that nothing is saved after a cancelled save dialog', async () => {
   expect(getHeading('Ready, but not saved yet')).toBeOnTheScreen();
 });
 
+it.each(['Share', 'Save to a file'])(
+  'records the export date after %s',
+  async (buttonName) => {
+    await openExport();
+
+    await pressButton(buttonName);
+
+    expect((await findProfile(device.database)).lastExportAt).toBe(
+      device.clock.getTime(),
+    );
+  },
+);
+
+it('records no export date after a cancelled save dialog', async () => {
+  device.documentPicker.saveDocuments = async () => 'cancelled';
+  await openExport();
+
+  await pressButton('Save to a file');
+
+  expect((await findProfile(device.database)).lastExportAt).toBeNull();
+});
+
 it.each([
   ['Share', 'shareSheet', 'shareFiles'],
   ['Save to a file', 'documentPicker', 'saveDocuments'],
@@ -133,7 +156,7 @@ it('includes demo records once the user confirms', async () => {
 
 it('shows progress while it writes the file', async () => {
   await openExport();
-  delayStatements(device, /update "profile"/i, 5_000);
+  delayStatements(device, /COMMIT/, 5_000);
 
   await pressButton('Share');
 
