@@ -22,9 +22,9 @@ it('formats a total of a day or more in hours', () => {
 });
 
 it.each([
-  [10, '1 KB'],
-  [80_271, '81 KB'],
-  [1_240_000, '1.2 MB'],
+  [10, '1\u00a0KB'],
+  [80_271, '81\u00a0KB'],
+  [1_240_000, '1.2\u00a0MB'],
 ])('formats %d bytes as %s', (byteCount, expected) => {
   expect(formatFileSize(byteCount)).toBe(expected);
 });

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, IconCircle, ProgressBar, Text } from '../ui';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 type ProgressViewProps = {
   icon: LucideIcon;

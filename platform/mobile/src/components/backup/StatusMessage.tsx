@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState, IconCircle } from '../ui';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const TONE_COLORS = {
   neutral: PALETTE.indigo,

@@ -5,7 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatFileSize } from '../../lib/quantities';
-import { useAnnouncement } from '../backup/useAnnouncement';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useReauthentication } from '../lock';
 import { Notice } from '../ui';
 import type { CloudFailure } from './cloudFailure';

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../backup/useAnnouncement';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { PageIntro, ScrollScreen, StackHeader } from '../layout';
 import { Text } from '../ui';
 

@@ -17,11 +17,11 @@ export const MemberTotals = ({ detail }: MemberTotalsProps): ReactElement => {
       stats={[
         { label: t('members.detail.totalFront'), value: frontTime },
         {
-          label: t('members.detail.sessions'),
+          label: t('members.detail.sessions', { count: detail.sessionCount }),
           value: formatNumber(detail.sessionCount),
         },
         {
-          label: t('members.detail.notes'),
+          label: t('members.detail.notes', { count: detail.noteCount }),
           value: formatNumber(detail.noteCount),
         },
       ]}

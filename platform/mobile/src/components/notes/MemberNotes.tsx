@@ -10,10 +10,13 @@ import { NoteCard } from './NoteCard';
 
 const LATEST_NOTE_COUNT = 3;
 
-type MemberNotesProps = { memberId: string };
+type MemberNotesProps = { memberId: string; canAdd: boolean };
 
 /** The section of Member detail with the latest notes tagged with the member. */
-export const MemberNotes = ({ memberId }: MemberNotesProps): ReactElement => {
+export const MemberNotes = ({
+  memberId,
+  canAdd,
+}: MemberNotesProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDay } = useDateFormatter();
@@ -65,14 +68,16 @@ export const MemberNotes = ({ memberId }: MemberNotesProps): ReactElement => {
       />
       <View className="gap-3">
         {renderNotes()}
-        <Button
-          icon={PenLine}
-          label={t('notes.add')}
-          variant="muted"
-          onPress={() =>
-            navigation.navigate('NoteEditor', { memberIds: [memberId] })
-          }
-        />
+        {canAdd && (
+          <Button
+            icon={PenLine}
+            label={t('notes.add')}
+            variant="muted"
+            onPress={() =>
+              navigation.navigate('NoteEditor', { memberIds: [memberId] })
+            }
+          />
+        )}
       </View>
     </View>
   );

@@ -10,10 +10,11 @@ import { SessionRow } from './SessionRow';
 
 const RECENT_SESSION_COUNT = 10;
 
-type RecentSessionsProps = { memberId: string };
+type RecentSessionsProps = { memberId: string; canAdd: boolean };
 
 export const RecentSessions = ({
   memberId,
+  canAdd,
 }: RecentSessionsProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -46,16 +47,18 @@ export const RecentSessions = ({
               <Text variant="caption">{t('sessions.empty.message')}</Text>
             </View>
           )}
-          <Pressable
-            role="button"
-            onPress={() => navigation.navigate('SessionEditor', { memberId })}
-            className="min-h-[52px] flex-row items-center gap-2 py-3 active:opacity-60"
-          >
-            <Icon icon={Plus} size={18} />
-            <Text variant="label" className="flex-1 font-semibold">
-              {t('sessions.recent.add')}
-            </Text>
-          </Pressable>
+          {canAdd && (
+            <Pressable
+              role="button"
+              onPress={() => navigation.navigate('SessionEditor', { memberId })}
+              className="min-h-[52px] flex-row items-center gap-2 py-3 active:opacity-60"
+            >
+              <Icon icon={Plus} size={18} />
+              <Text variant="label" className="flex-1 font-semibold">
+                {t('sessions.recent.add')}
+              </Text>
+            </Pressable>
+          )}
         </ListSection>
       ) : (
         <QueryFallback hasError={hasError} />

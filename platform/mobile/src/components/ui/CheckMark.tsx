@@ -11,7 +11,7 @@ export const CheckMark = ({ isChecked }: CheckMarkProps): ReactElement => (
   <View
     className={cn(
       'size-6 items-center justify-center rounded-full border-2',
-      isChecked ? 'border-primary bg-primary' : 'border-track',
+      isChecked ? 'border-primary bg-primary' : 'border-muted-foreground/70',
     )}
   >
     {isChecked && <Icon icon={Check} size={15} token="primary-foreground" />}

@@ -44,8 +44,8 @@ export const MemberDetailScreen = ({
       )}
       <MemberTotals detail={detail} />
       <RelationshipSection member={member} relatedMembers={relatedMembers} />
-      <RecentSessions memberId={memberId} />
-      <MemberNotes memberId={memberId} />
+      <RecentSessions memberId={memberId} canAdd={member.archivedAt === null} />
+      <MemberNotes memberId={memberId} canAdd={member.archivedAt === null} />
     </MemberDetailLayout>
   );
 };

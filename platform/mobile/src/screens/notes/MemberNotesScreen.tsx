@@ -60,13 +60,15 @@ export const MemberNotesScreen = ({
           />
         }
       />
-      <FloatingButton
-        icon={PenLine}
-        label={t('notes.add')}
-        onPress={() =>
-          navigation.navigate('NoteEditor', { memberIds: [memberId] })
-        }
-      />
+      {member.archivedAt === null && (
+        <FloatingButton
+          icon={PenLine}
+          label={t('notes.add')}
+          onPress={() =>
+            navigation.navigate('NoteEditor', { memberIds: [memberId] })
+          }
+        />
+      )}
     </Screen>
   );
 };

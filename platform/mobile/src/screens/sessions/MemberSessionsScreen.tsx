@@ -22,11 +22,13 @@ export const MemberSessionsScreen = ({
     <Screen>
       <StackHeader title={t('sessions.history.title')} />
       <MemberSessionList member={member} />
-      <FloatingButton
-        icon={Plus}
-        label={t('sessions.add')}
-        onPress={() => navigation.navigate('SessionEditor', { memberId })}
-      />
+      {member.archivedAt === null && (
+        <FloatingButton
+          icon={Plus}
+          label={t('sessions.add')}
+          onPress={() => navigation.navigate('SessionEditor', { memberId })}
+        />
+      )}
     </Screen>
   );
 };
