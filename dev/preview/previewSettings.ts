@@ -6,6 +6,8 @@ export type PreviewSetting =
   | 'failingSql'
   /** A regular expression. SQL statements that match it never finish. */
   | 'pendingSql'
+  /** Skips rewriting the database file, which a phone never does. */
+  | 'isPersistenceDisabled'
   | 'isPasscodeMissing'
   | 'isPhotoAccessDenied';
 

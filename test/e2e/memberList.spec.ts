@@ -5,15 +5,6 @@ import { enterText, pressButton } from '../browser/preview';
 import { waitForAnimations } from '../browser/waitForAnimations';
 import { createMemberFixture } from '../factories/members';
 
-// A phone keeps the layout of a covered screen. The web stack navigator sets
-// display: none, where FlashList measures zero and loses its scroll offset.
-const KEEP_COVERED_SCREEN_LAYOUT = `
-  [aria-hidden='true'][style*='display: none'] {
-    display: flex !important;
-    visibility: hidden;
-  }
-`;
-
 const getRow = (page: Page, memberNumber: number) =>
   page.getByRole('button', { name: new RegExp(`^Part ${memberNumber}\\b`) });
 
@@ -28,7 +19,6 @@ test('keeps the scroll position after editing the 350th of 400 members', async (
       await createMemberFixture(context, { name: `Part ${memberNumber}` });
     }
   });
-  await page.addStyleTag({ content: KEEP_COVERED_SCREEN_LAYOUT });
   const rowHeight = (await getRowTop(page, 3)) - (await getRowTop(page, 2));
   await scrollScreen(page, 348 * rowHeight);
   await getRow(page, 350).scrollIntoViewIfNeeded();

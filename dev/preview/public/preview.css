@@ -47,3 +47,10 @@ textarea {
   border-radius: 22px;
   background: rgb(var(--muted));
 }
+
+/* A phone keeps a covered screen laid out. Under the web navigator's
+   display: none, a list would measure zero and lose its scroll offset. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -73,6 +73,7 @@ export const createSqlExecutor = async (
       const rows = runStatement(database, sql, parameters);
       if (['BEGIN', 'COMMIT', 'ROLLBACK'].includes(sql))
         isInTransaction = sql === 'BEGIN';
+      if (getPreviewSetting('isPersistenceDisabled')) return rows;
       hasUnsavedWrites ||= WRITE_STATEMENT.test(sql);
       if (hasUnsavedWrites && !isInTransaction) {
         hasUnsavedWrites = false;
