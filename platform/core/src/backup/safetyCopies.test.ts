@@ -13,6 +13,7 @@ import {
   importBackupFile,
 } from '@withal/test/factories/backupFile';
 import { DEFAULT_TEST_TIME } from '@withal/test/fakes/clock';
+import { launchCore } from '@withal/test/support/context';
 import { describe, expect, it, vi } from 'vitest';
 import {
   deleteSafetyCopy,
