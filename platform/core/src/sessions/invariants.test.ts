@@ -26,8 +26,8 @@ import {
   archiveMember,
   deleteMemberPermanently,
   listMembers,
-  markMemberDormant,
   restoreMember,
+  updateMember,
 } from '../members';
 import { purgeExpiredRecords } from '../retention';
 
@@ -152,7 +152,12 @@ const ACTIONS = {
     listTargets: ({ context }) => listDeletedSessions(context.database),
     run: ({ context }, _step, session) => restoreSession(context, session.id),
   },
-  markMemberDormant: createMemberAction(markMemberDormant),
+  markMemberDormant: {
+    weight: 1,
+    listTargets: listAllMembers,
+    run: ({ context }, _step, member) =>
+      updateMember(context, member.id, { ...member, isDormant: true }),
+  },
   archiveMember: createMemberAction(archiveMember),
   restoreMember: createMemberAction(restoreMember),
   deleteMemberPermanently: createMemberAction(deleteMemberPermanently),

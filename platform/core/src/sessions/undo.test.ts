@@ -15,11 +15,15 @@ import {
   undoSessionDeletion,
   updateSession,
 } from '.';
-import { archiveMember, markMemberDormant } from '../members';
+import { archiveMember, updateMember } from '../members';
 
 const DEACTIVATIONS = [
-  ['archived', archiveMember],
-  ['dormant', markMemberDormant],
+  ['archived', (context, member) => archiveMember(context, member.id)],
+  [
+    'dormant',
+    (context, member) =>
+      updateMember(context, member.id, { ...member, isDormant: true }),
+  ],
 ];
 
 describe('undoFrontingChange', () => {
@@ -69,7 +73,7 @@ describe('undoFrontingChange', () => {
       const { context, member, addSession } = await createMemberScenario();
       await addSession(9, null);
       const change = await toggleFronting(context, member.id);
-      await deactivateMember(context, member.id);
+      await deactivateMember(context, member);
 
       expect(await undoFrontingChange(context, change)).toBe(false);
     },
@@ -125,7 +129,7 @@ describe('undoSessionDeletion', () => {
         await createMemberScenario();
       const session = await addSession(9, null);
       const deletion = await deleteSession(context, session.id);
-      await deactivateMember(context, member.id);
+      await deactivateMember(context, member);
 
       await undoSessionDeletion(context, deletion);
 
