@@ -14,7 +14,6 @@ export const createRandom = (seed: number, streamName: string) => {
     min + Math.floor(getFraction() * (max - min + 1));
 
   return {
-    getFraction,
     getInteger,
     getBoolean: (probability: number) => getFraction() < probability,
     pickItem: <Item>(items: readonly Item[]) =>

@@ -1,7 +1,13 @@
-import {
-  createRelationship,
-  findRelationship,
-} from '@withal/core/relationships';
+import { createRelationship } from '@withal/core/relationships';
+
+export const findRelationship = async (database, relationshipId: string) => {
+  const row = await database
+    .selectFrom('relationships')
+    .selectAll()
+    .where('id', '=', relationshipId)
+    .executeTakeFirst();
+  return row ? { ...row, isDemo: row.isDemo === 1 } : null;
+};
 
 /** `fields` must contain sourceMemberId and targetMemberId. */
 export const createRelationshipFixture = async (context, fields) => {

@@ -11,8 +11,6 @@ export const createFakeAuthenticator = () => {
     result: 'success' as AuthenticationResult | 'pending',
     isPasscodeSet: true,
     promptCount: 0,
-    lastPromptTitle: null as string | null,
-    deletionCount: 0,
     resolvePrompt: (result: AuthenticationResult) => {
       if (!resolvePending) {
         throw new Error(`No prompt is pending for result (${result})`);
@@ -21,21 +19,16 @@ export const createFakeAuthenticator = () => {
       resolvePending = null;
     },
     hasPasscode: async (): Promise<boolean> => authenticator.isPasscodeSet,
-    authenticate: async (
-      promptTitle: string,
-    ): Promise<AuthenticationResult> => {
+    authenticate: async (): Promise<AuthenticationResult> => {
       if (resolvePending) return 'cancelled';
       if (!authenticator.isPasscodeSet) return 'noPasscode';
       authenticator.promptCount += 1;
-      authenticator.lastPromptTitle = promptTitle;
       if (authenticator.result !== 'pending') return authenticator.result;
       return new Promise((resolve) => {
         resolvePending = resolve;
       });
     },
-    deleteCredential: async () => {
-      authenticator.deletionCount += 1;
-    },
+    deleteCredential: async () => undefined,
   };
   return authenticator;
 };

@@ -5,11 +5,8 @@ export const createFakePhotoPicker = () => {
   const picker = {
     result: { status: 'cancelled' } as
       PhotoPickResult | Promise<PhotoPickResult>,
-    cleanupCount: 0,
     pickPhoto: async () => picker.result,
-    deleteTemporaryFiles: async () => {
-      picker.cleanupCount += 1;
-    },
+    deleteTemporaryFiles: async () => undefined,
   };
   return picker;
 };

@@ -6,7 +6,7 @@ import { generateId, type CryptoProvider } from '../services';
 // Issue messages are keys of the locale's `validation` section.
 
 /** Setup asks for this many final characters, which is one display group. */
-export const RECOVERY_CODE_GROUP_LENGTH = 8;
+const RECOVERY_CODE_GROUP_LENGTH = 8;
 
 // Keyboards and note apps substitute typographic dashes (U+2010 to U+2015,
 // U+2212), and insert soft hyphens and zero-width spaces where lines wrap.

@@ -3,13 +3,15 @@ import { createGroupFixture } from '@withal/test/factories/groups';
 import { createMemberFixture } from '@withal/test/factories/members';
 import { createMemberScenario } from '@withal/test/factories/memberScenario';
 import { createNoteFixture } from '@withal/test/factories/notes';
-import { createRelationshipFixture } from '@withal/test/factories/relationships';
+import {
+  createRelationshipFixture,
+  findRelationship,
+} from '@withal/test/factories/relationships';
 import { getHourInterval } from '@withal/test/factories/sessions';
 import { describe, expect, it } from 'vitest';
 import { archiveMember, deleteMemberPermanently, restoreMember } from '.';
 import { archiveGroup, deleteGroupPermanently } from '../groups';
 import { findNote } from '../notes';
-import { findRelationship } from '../relationships';
 import { listOpenSessions } from '../sessions';
 
 describe('archiveMember', () => {

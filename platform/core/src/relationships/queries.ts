@@ -8,11 +8,6 @@ export type MemberRelationship = Relationship & {
   otherMemberId: string;
 };
 
-const toRelationship = (row: Tables['relationships']): Relationship => ({
-  ...row,
-  isDemo: row.isDemo === 1,
-});
-
 /** Lists both directions, oldest first, except those with an archived member. */
 export const listMemberRelationships = async (
   database: Database,
@@ -28,21 +23,10 @@ export const listMemberRelationships = async (
   return rows.map((row) => {
     const isSource = row.sourceMemberId === memberId;
     return {
-      ...toRelationship(row),
+      ...row,
+      isDemo: row.isDemo === 1,
       direction: isSource ? 'outgoing' : 'incoming',
       otherMemberId: isSource ? row.targetMemberId : row.sourceMemberId,
     };
   });
-};
-
-export const findRelationship = async (
-  database: Database,
-  relationshipId: string,
-): Promise<Relationship | null> => {
-  const row = await database
-    .selectFrom('relationships')
-    .selectAll()
-    .where('id', '=', relationshipId)
-    .executeTakeFirst();
-  return row ? toRelationship(row) : null;
 };

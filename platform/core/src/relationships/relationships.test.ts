@@ -2,12 +2,14 @@ import {
   createDemoMemberFixture,
   createMemberFixture,
 } from '@withal/test/factories/members';
-import { createRelationshipFixture } from '@withal/test/factories/relationships';
+import {
+  createRelationshipFixture,
+  findRelationship,
+} from '@withal/test/factories/relationships';
 import { createTestContext } from '@withal/test/support/context';
 import { expect, it } from 'vitest';
 import {
   deleteRelationship,
-  findRelationship,
   listMemberRelationships,
   updateRelationship,
 } from '.';
