@@ -1,4 +1,4 @@
-import { splitIntoBatches, type Tables } from '@withal/core/database';
+import { insertRows, type Tables } from '@withal/core/database';
 import { createProfile, findProfile } from '@withal/core/profile';
 import type { CoreContext } from '@withal/core/services';
 import { generateDataSetRows, type DataSetSize } from './dataSetRows';
@@ -52,12 +52,7 @@ export const insertDataSet = async (
   }
   await context.database.transaction().execute(async (transaction) => {
     for (const [tableName, rows] of Object.entries(rowsByTable)) {
-      for (const batch of splitIntoBatches<Tables[keyof Tables]>(rows)) {
-        await transaction
-          .insertInto(tableName as keyof Tables)
-          .values(batch)
-          .execute();
-      }
+      await insertRows(transaction, tableName as keyof Tables, rows);
     }
   });
   return rowsByTable;

@@ -1,10 +1,6 @@
-import {
-  DAY_MS,
-  normalizeSearchText,
-  PALETTE,
-  RELATIONSHIP_TYPES,
-} from '@withal/common';
+import { DAY_MS, PALETTE, RELATIONSHIP_TYPES } from '@withal/common';
 import { toSqlBoolean, type Tables } from '@withal/core/database';
+import { getNoteSearchText } from '@withal/core/notes';
 import {
   CUSTOM_RELATIONSHIP_LABELS,
   GROUP_NAMES,
@@ -183,7 +179,7 @@ const generateNotes = (options: RowOptions): Tables['notes'][] => {
       at,
       title,
       body,
-      searchText: normalizeSearchText(`${title ?? ''}\n${body}`),
+      searchText: getNoteSearchText({ title, body }),
       mood: random.pickItem(WEIGHTED_MOODS),
       deletedAt: null,
       purgeAt: null,

@@ -8,7 +8,7 @@ import { getNextUpdatedAt, type Database } from '../database';
 import { generateId, type CoreContext } from '../services';
 
 /** Inserts the profile with default device settings, which completes setup. */
-export const insertProfile = async (
+const insertProfile = async (
   database: Database,
   profile: Omit<Profile, keyof DeviceSettings>,
 ): Promise<void> => {
