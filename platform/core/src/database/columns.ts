@@ -4,6 +4,10 @@ import type { SqlBoolean } from './tables';
 
 export const toSqlBoolean = (value: boolean): SqlBoolean => (value ? 1 : 0);
 
+/** Parses the result of group_concat(id), which is null for zero rows. */
+export const parseIdList = (joinedIds: string | null): string[] =>
+  joinedIds?.split(',') ?? [];
+
 /**
  * The updatedAt value of an UPDATE. It increases even after the clock moved
  * backwards, so Merge never prefers an older version of the record.

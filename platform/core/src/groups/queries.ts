@@ -1,5 +1,5 @@
 import { sortByName, type Group } from '@withal/common';
-import { sql, type Database, type Tables } from '../database';
+import { parseIdList, sql, type Database, type Tables } from '../database';
 
 /** memberIds omits archived members, whose links remain in the database. */
 export type GroupWithMembers = Group & { memberIds: string[] };
@@ -8,7 +8,7 @@ type GroupRow = Tables['groups'] & { memberIds: string | null };
 
 const toGroup = (row: GroupRow): GroupWithMembers => ({
   ...row,
-  memberIds: row.memberIds?.split(',') ?? [],
+  memberIds: parseIdList(row.memberIds),
   isDemo: row.isDemo === 1,
 });
 

@@ -1,11 +1,11 @@
 import type { Member } from '@withal/common';
-import { sql, type Database, type Tables } from '../database';
+import { parseIdList, sql, type Database, type Tables } from '../database';
 
 type MemberRow = Tables['members'] & { groupIds: string | null };
 
 const toMember = (row: MemberRow): Member => ({
   ...row,
-  groupIds: row.groupIds?.split(',') ?? [],
+  groupIds: parseIdList(row.groupIds),
   isDormant: row.isDormant === 1,
   isDemo: row.isDemo === 1,
 });
@@ -15,11 +15,9 @@ const selectMembers = (database: Database) =>
     .selectFrom('members')
     .selectAll()
     .select(
-      sql<
-        string | null
-      >`(SELECT group_concat(groupId) FROM memberGroups WHERE memberId = members.id)`.as(
-        'groupIds',
-      ),
+      sql<string | null>`(
+        SELECT group_concat(groupId) FROM memberGroups WHERE memberId = members.id
+      )`.as('groupIds'),
     );
 
 /** Lists every member, archived ones included, in no particular order. */

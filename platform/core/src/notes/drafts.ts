@@ -3,7 +3,7 @@ import {
   type NoteDraft,
   type NoteDraftInput,
 } from '@withal/common';
-import { sql, type Database, type Tables } from '../database';
+import { parseIdList, sql, type Database, type Tables } from '../database';
 import type { CoreContext } from '../services';
 
 // A noteId of null identifies the draft of a note that has never been saved.
@@ -14,7 +14,7 @@ type DraftRow = Omit<Tables['noteDrafts'], 'memberIdsJson'> & {
 
 const toDraft = (row: DraftRow): NoteDraft => ({
   ...row,
-  memberIds: row.memberIds?.split(',') ?? [],
+  memberIds: parseIdList(row.memberIds),
 });
 
 // The join drops the tags of members that were deleted permanently.

@@ -1,5 +1,5 @@
 import type { Note } from '@withal/common';
-import { sql, type Database, type Tables } from '../database';
+import { parseIdList, sql, type Database, type Tables } from '../database';
 
 type NoteRow = Omit<Tables['notes'], 'searchText'> & {
   memberIds: string | null;
@@ -7,7 +7,7 @@ type NoteRow = Omit<Tables['notes'], 'searchText'> & {
 
 const toNote = (row: NoteRow): Note => ({
   ...row,
-  memberIds: row.memberIds?.split(',') ?? [],
+  memberIds: parseIdList(row.memberIds),
   isDemo: row.isDemo === 1,
 });
 

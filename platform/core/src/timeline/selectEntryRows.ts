@@ -1,5 +1,4 @@
-import { sql } from '../database';
-import type { RawBuilder } from '../database/kysely.cjs';
+import { sql, type RawBuilder } from '../database';
 import type { SessionInterval } from '../sessions';
 import type {
   NoteEntry,
