@@ -33,7 +33,8 @@ export const calculateCoFrontPairs = (
     );
     for (const other of activeSegments) {
       const memberIds: [string, string] = [other.memberId, segment.memberId];
-      const pairKey = memberIds.sort().join();
+      memberIds.sort();
+      const pairKey = memberIds.join();
       const pair = pairs.get(pairKey) ?? { memberIds, durationMs: 0 };
       pair.durationMs += Math.min(other.endAt, segment.endAt) - segment.startAt;
       pairs.set(pairKey, pair);

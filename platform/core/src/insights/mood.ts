@@ -5,7 +5,7 @@ import type { DailyMood } from './types';
 export type NoteMood = Pick<Note, 'at' | 'mood'>;
 
 const calculateAverageMood = (notes: NoteMood[]): number | null => {
-  const moods = notes.flatMap(({ mood }) => mood ?? []);
+  const moods = notes.map(({ mood }) => mood).filter((mood) => mood !== null);
   if (moods.length === 0) return null;
   return moods.reduce((sum, mood) => sum + mood, 0) / moods.length;
 };

@@ -4,7 +4,7 @@ import { purgeExpiredRecords } from '../retention';
 import type { CoreContext, CoreServices } from '../services';
 import { eraseStorage } from './clearAllData';
 
-// Housekeeping must not keep the user from their data. Each launch retries it.
+// A failed cleanup step must not abort the launch. The next launch retries it.
 const ignoreError = (): null => null;
 
 const openStorage = async (services: CoreServices): Promise<CoreContext> => {

@@ -41,11 +41,11 @@ export const deleteUnreferencedAvatars = ({
         .where('avatarPath', 'is not', null)
         .execute();
       const referencedNames = new Set(members.map((row) => row.avatarPath));
-      for (const file of await fileStore.listDirectory(
+      const files = await fileStore.listDirectory(
         getAvatarDirectory(fileStore),
-      )) {
-        if (!referencedNames.has(file.name))
-          await fileStore.deletePath(file.path);
+      );
+      for (const { name, path } of files) {
+        if (!referencedNames.has(name)) await fileStore.deletePath(path);
       }
     })
     .catch(() => undefined);

@@ -10,6 +10,7 @@ export * from './history';
 export * from './lanes';
 export * from './mutations';
 export * from './queries';
+export * from './segments';
 export * from './suggestions';
 export * from './undo';
 export { SessionValidationError, type SessionViolation } from './validation';

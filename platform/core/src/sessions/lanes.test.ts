@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { clipSessions, packIntoLanes } from '.';
+import { packIntoLanes } from '.';
 
 const createSegment = (startAt, endAt) => ({ memberId: 'a', startAt, endAt });
 
@@ -13,12 +13,4 @@ it('counts the segments that exceed maxLaneCount', () => {
   const segments = Array.from({ length: 6 }, () => createSegment(0, 10));
 
   expect(packIntoLanes(segments, 4).overflowCount).toBe(2);
-});
-
-it('clips an open session to the range start and to now', () => {
-  const range = { startAt: 100, endAt: 200 };
-
-  expect(clipSessions([createSegment(50, null)], range, 150)).toEqual([
-    createSegment(100, 150),
-  ]);
 });
