@@ -7,14 +7,6 @@ import { createNoteFixture } from './notes';
 export const HISTORY_MEMBER_INDEXES = [0, 1, 2, 3];
 export const HISTORY_WORDS = ['tea', 'steam', 'walk', '50%', 'a_b', 'c\\d'];
 
-/** Takes ISO times. Without `end` the session is open. Returns its id. */
-export const recordSession = (context, member, start: string, end?: string) =>
-  createSession(context, {
-    memberId: member.id,
-    startAt: Date.parse(start),
-    endAt: end ? Date.parse(end) : null,
-  });
-
 /**
  * Random sessions and notes whose times are ticks from 0 to maxTick. Each
  * boundary starts an interval that lasts until the member's next boundary.

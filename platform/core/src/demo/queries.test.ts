@@ -2,8 +2,11 @@ import {
   createContextFromFile,
   exportBackupFile,
 } from '@withal/test/factories/backupDevice';
-import { recordSession } from '@withal/test/factories/history';
 import { createMemberFixture } from '@withal/test/factories/members';
+import {
+  createSessionFixture,
+  parseInterval,
+} from '@withal/test/factories/sessions';
 import { createTestContext } from '@withal/test/support/context';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { getDemoUsage, hasDemoData, loadDemoData } from '.';
@@ -72,12 +75,10 @@ describe('getDemoUsage', () => {
   });
 
   it('counts a past session added between generated ones', async () => {
-    await recordSession(
-      context,
-      demoMember,
-      '2027-01-01T02:00Z',
-      '2027-01-01T03:00Z',
-    );
+    await createSessionFixture(context, {
+      memberId: demoMember.id,
+      ...parseInterval('2027-01-01T02:00Z', '2027-01-01T03:00Z'),
+    });
 
     expect((await getDemoUsage(context.database)).recordedSessionCount).toBe(1);
   });

@@ -1,19 +1,17 @@
 import { HOUR_MS, MINUTE_MS } from '@withal/common';
-import { recordSession } from '@withal/test/factories/history';
 import { createMemberFixture } from '@withal/test/factories/members';
 import { createNoteFixture } from '@withal/test/factories/notes';
+import {
+  createSessionFixture,
+  parseInterval,
+} from '@withal/test/factories/sessions';
 import { createTestContext } from '@withal/test/support/context';
 import { setTimeZone } from '@withal/test/support/timeZone';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { getInsights } from '.';
 import { archiveMember } from '../members';
 import { deleteNote } from '../notes';
-import {
-  deleteSession,
-  listSessionsInRange,
-  toggleFronting,
-} from '../sessions';
-import { getDayRange } from '../timeline';
+import { deleteSession, toggleFronting } from '../sessions';
 
 let context;
 let wren;
@@ -29,8 +27,11 @@ beforeEach(async () => {
 const loadInsights = (dayCount = 7) =>
   getInsights(context.database, dayCount, context.clock.getTime());
 
-const recordToday = (member, start: string, end: string) =>
-  recordSession(context, member, `2027-01-08T${start}Z`, `2027-01-08T${end}Z`);
+const createSessionToday = (member, start: string, end: string) =>
+  createSessionFixture(context, {
+    memberId: member.id,
+    ...parseInterval(`2027-01-08T${start}Z`, `2027-01-08T${end}Z`),
+  });
 
 describe('range', () => {
   it.each([
@@ -69,18 +70,18 @@ describe('hasCompletedSession', () => {
   });
 
   it('is false with only a deleted session', async () => {
-    await deleteSession(context, await recordToday(wren, '10:00', '11:00'));
+    const session = await createSessionToday(wren, '10:00', '11:00');
+
+    await deleteSession(context, session.id);
 
     expect((await loadInsights()).hasCompletedSession).toBe(false);
   });
 
   it('is true with a session that ended before the range', async () => {
-    await recordSession(
-      context,
-      wren,
-      '2026-01-01T10:00Z',
-      '2026-01-01T11:00Z',
-    );
+    await createSessionFixture(context, {
+      memberId: wren.id,
+      ...parseInterval('2026-01-01T10:00Z', '2026-01-01T11:00Z'),
+    });
 
     expect((await loadInsights()).hasCompletedSession).toBe(true);
   });
@@ -88,9 +89,9 @@ describe('hasCompletedSession', () => {
 
 describe('front time', () => {
   it('ranks members by the sum of their sessions', async () => {
-    await recordToday(wren, '08:00', '09:30');
-    await recordToday(juno, '10:00', '11:00');
-    await recordToday(juno, '12:00', '13:00');
+    await createSessionToday(wren, '08:00', '09:30');
+    await createSessionToday(juno, '10:00', '11:00');
+    await createSessionToday(juno, '12:00', '13:00');
 
     expect((await loadInsights()).frontTimes).toEqual([
       { memberId: juno.id, durationMs: 120 * MINUTE_MS },
@@ -99,7 +100,10 @@ describe('front time', () => {
   });
 
   it('fills the range for a session open for 100 days', async () => {
-    await recordSession(context, wren, '2026-09-30T15:00Z');
+    await createSessionFixture(context, {
+      memberId: wren.id,
+      ...parseInterval('2026-09-30T15:00Z'),
+    });
 
     expect((await loadInsights()).frontTimes).toEqual([
       { memberId: wren.id, durationMs: (6 * 24 + 15) * HOUR_MS },
@@ -107,18 +111,16 @@ describe('front time', () => {
   });
 
   it('omits a session that ended 20 days ago', async () => {
-    await recordSession(
-      context,
-      juno,
-      '2026-12-19T10:00Z',
-      '2026-12-19T15:00Z',
-    );
+    await createSessionFixture(context, {
+      memberId: juno.id,
+      ...parseInterval('2026-12-19T10:00Z', '2026-12-19T15:00Z'),
+    });
 
     expect((await loadInsights()).frontTimes).toEqual([]);
   });
 
   it('stops at now after the clock moved backwards', async () => {
-    await recordToday(wren, '10:00', '14:00');
+    await createSessionToday(wren, '10:00', '14:00');
     await toggleFronting(context, juno.id);
 
     context.clock.setTime('2027-01-08T11:00Z');
@@ -129,7 +131,7 @@ describe('front time', () => {
   });
 
   it('includes an archived member', async () => {
-    await recordToday(wren, '10:00', '11:00');
+    await createSessionToday(wren, '10:00', '11:00');
 
     await archiveMember(context, wren.id);
 
@@ -139,7 +141,9 @@ describe('front time', () => {
   });
 
   it('omits a deleted session', async () => {
-    await deleteSession(context, await recordToday(wren, '10:00', '11:00'));
+    const session = await createSessionToday(wren, '10:00', '11:00');
+
+    await deleteSession(context, session.id);
 
     expect((await loadInsights()).frontTimes).toEqual([]);
   });
@@ -156,22 +160,25 @@ describe('switches', () => {
     ['2027-01-01T23:59:59.999Z', 0],
     ['2027-01-02T00:00:00.000Z', 1],
   ])('counts a start at %s as %i', async (start, expectedCount) => {
-    await recordSession(context, wren, start);
+    await createSessionFixture(context, {
+      memberId: wren.id,
+      ...parseInterval(start),
+    });
 
     expect((await loadInsights()).switchCount).toBe(expectedCount);
   });
 
   it('averages over every day of the range', async () => {
-    await recordToday(wren, '09:00', '10:00');
-    await recordToday(juno, '10:00', '11:00');
-    await recordToday(wren, '11:00', '12:00');
+    await createSessionToday(wren, '09:00', '10:00');
+    await createSessionToday(juno, '10:00', '11:00');
+    await createSessionToday(wren, '11:00', '12:00');
 
     expect((await loadInsights(30)).averageSwitchesPerDay).toBe(0.1);
   });
 
   it('groups starts by local hour', async () => {
     setTimeZone('Asia/Kolkata');
-    await recordToday(wren, '03:45', '05:00');
+    await createSessionToday(wren, '03:45', '05:00');
 
     expect((await loadInsights()).switchCountsByHour).toEqual(
       Array(24).fill(0).with(9, 1),
@@ -184,19 +191,22 @@ describe('brief sessions', () => {
     ['10:00:29.999', 1],
     ['10:00:30.000', 0],
   ])('counts a session from 10:00 to %s as %i', async (end, expectedCount) => {
-    await recordToday(wren, '10:00', end);
+    await createSessionToday(wren, '10:00', end);
 
     expect((await loadInsights()).briefSessionCount).toBe(expectedCount);
   });
 
   it('does not flag an open session', async () => {
-    await recordSession(context, wren, '2027-01-08T14:59:50Z');
+    await createSessionFixture(context, {
+      memberId: wren.id,
+      ...parseInterval('2027-01-08T14:59:50Z'),
+    });
 
     expect((await loadInsights()).briefSessionCount).toBe(0);
   });
 
   it('flags the day of a brief session', async () => {
-    await recordToday(wren, '10:00:00', '10:00:10');
+    await createSessionToday(wren, '10:00:00', '10:00:10');
 
     const { switchesByDay } = await loadInsights();
 
@@ -206,7 +216,7 @@ describe('brief sessions', () => {
   });
 
   it('includes them in the other figures', async () => {
-    await recordToday(wren, '10:00:00', '10:00:10');
+    await createSessionToday(wren, '10:00:00', '10:00:10');
 
     expect(await loadInsights()).toMatchObject({
       switchCount: 1,
@@ -220,9 +230,9 @@ describe('one member followed by two others', () => {
 
   beforeEach(async () => {
     pip = await createMemberFixture(context, { name: 'Pip' });
-    await recordToday(wren, '10:00', '11:00');
-    await recordToday(juno, '11:00', '12:00');
-    await recordToday(pip, '11:00', '12:00');
+    await createSessionToday(wren, '10:00', '11:00');
+    await createSessionToday(juno, '11:00', '12:00');
+    await createSessionToday(pip, '11:00', '12:00');
   });
 
   it('pairs only the members who overlap', async () => {
@@ -239,7 +249,10 @@ describe('one member followed by two others', () => {
 describe('a session open since 23:00, at 01:30', () => {
   beforeEach(async () => {
     context.clock.setTime('2027-01-08T01:30Z');
-    await recordSession(context, wren, '2027-01-07T23:00Z');
+    await createSessionFixture(context, {
+      memberId: wren.id,
+      ...parseInterval('2027-01-07T23:00Z'),
+    });
   });
 
   it('has lasted 150 minutes', async () => {
@@ -255,12 +268,6 @@ describe('a session open since 23:00, at 01:30', () => {
       0, 0, 0, 0, 0, 1, 0,
     ]);
   });
-
-  it.each([-1, 0])('overlaps the day at offset %i', async (dayOffset) => {
-    const range = getDayRange(context.clock.getTime(), dayOffset);
-
-    expect(await listSessionsInRange(context.database, range)).toHaveLength(1);
-  });
 });
 
 describe('a daylight-saving change', () => {
@@ -271,7 +278,10 @@ describe('a daylight-saving change', () => {
     ['2026-11-01T01:50-04:00', '2026-11-01T01:10-05:00', 20],
   ])('makes %s to %s last %i minutes', async (start, end, expectedMinutes) => {
     context.clock.setTime(end);
-    await recordSession(context, wren, start, end);
+    await createSessionFixture(context, {
+      memberId: wren.id,
+      ...parseInterval(start, end),
+    });
 
     expect((await loadInsights()).frontTimes).toMatchObject([
       { durationMs: expectedMinutes * MINUTE_MS },

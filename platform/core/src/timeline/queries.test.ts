@@ -1,7 +1,10 @@
 import { MINUTE_MS } from '@withal/common';
-import { recordSession } from '@withal/test/factories/history';
 import { createMemberFixture } from '@withal/test/factories/members';
 import { createNoteFixture } from '@withal/test/factories/notes';
+import {
+  createSessionFixture,
+  parseInterval,
+} from '@withal/test/factories/sessions';
 import { createTestContext } from '@withal/test/support/context';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { getDayRange, listTimelinePage } from '.';
@@ -37,12 +40,10 @@ describe('entries', () => {
   });
 
   it('mixes notes, starts and ends, newest first', async () => {
-    await recordSession(
-      context,
-      wren,
-      '2027-01-08T09:00Z',
-      '2027-01-08T11:00Z',
-    );
+    await createSessionFixture(context, {
+      memberId: wren.id,
+      ...parseInterval('2027-01-08T09:00Z', '2027-01-08T11:00Z'),
+    });
     await createNoteAt('2027-01-08T10:00Z');
 
     expect(await listEntries()).toMatchObject([
@@ -87,9 +88,12 @@ describe('entries', () => {
   });
 
   it('omits a deleted session', async () => {
-    const sessionId = await recordSession(context, wren, '2027-01-08T09:00Z');
+    const session = await createSessionFixture(context, {
+      memberId: wren.id,
+      ...parseInterval('2027-01-08T09:00Z'),
+    });
 
-    await deleteSession(context, sessionId);
+    await deleteSession(context, session.id);
 
     expect(await listEntries()).toEqual([]);
   });
@@ -121,12 +125,10 @@ describe('filters', () => {
     ['notes', ['note']],
     ['sessions', ['sessionEnd', 'sessionStart']],
   ])('lists only %s', async (type, expectedKinds) => {
-    await recordSession(
-      context,
-      wren,
-      '2027-01-08T09:00Z',
-      '2027-01-08T11:00Z',
-    );
+    await createSessionFixture(context, {
+      memberId: wren.id,
+      ...parseInterval('2027-01-08T09:00Z', '2027-01-08T11:00Z'),
+    });
     await createNoteFixture(context);
 
     const entries = await listEntries({ type });
@@ -135,14 +137,20 @@ describe('filters', () => {
   });
 
   it('lists only the entries of the selected member', async () => {
-    const sessionId = await recordSession(context, wren, '2027-01-08T09:00Z');
-    await recordSession(context, juno, '2027-01-08T09:00Z');
+    const session = await createSessionFixture(context, {
+      memberId: wren.id,
+      ...parseInterval('2027-01-08T09:00Z'),
+    });
+    await createSessionFixture(context, {
+      memberId: juno.id,
+      ...parseInterval('2027-01-08T09:00Z'),
+    });
     const note = await createNoteFixture(context, { memberIds: [wren.id] });
     await createNoteFixture(context, { memberIds: [juno.id] });
 
     expect(await listEntryIds({ memberIds: [wren.id] })).toEqual([
       note.id,
-      sessionId,
+      session.id,
     ]);
   });
 
