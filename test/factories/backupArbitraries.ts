@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@withal/common';
 import fc from 'fast-check';
-import { AVATAR_BASE64 } from './backupDevice';
 import { createBackupFile } from './backupFile';
+import { PHOTO_BASE64 } from './photo';
 
 // Ids and times come from small ranges, so that two files share records and
 // sessions overlap or tie.
@@ -48,7 +48,7 @@ const createMember = (id: string) =>
     groupIds: fc.subarray(RECORD_IDS),
     isDormant: fc.constantFrom(false, false, false, true),
     archivedAt: rareTime,
-    avatarData: fc.constantFrom(null, AVATAR_BASE64),
+    avatarData: fc.constantFrom(null, PHOTO_BASE64),
   });
 
 const group = fc.record({

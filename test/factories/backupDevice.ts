@@ -2,14 +2,14 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { exportBackup, readBackupFiles } from '@withal/core/backup';
 import { sql } from '@withal/core/database';
-import { resolveAvatarPath, writeAvatarFile } from '@withal/core/members';
+import { listMembers, resolveAvatarPath } from '@withal/core/members';
 import { createTestContext } from '../support/context';
 import { getValidBackup, importBackupFile } from './backupFile';
+import { PHOTO_PATH, setAvatarBytes } from './photo';
 
 const TYPICAL_PHOTO_BYTES = 50_000;
 
-export const AVATAR_BYTES = readFileSync('test/fixtures/avatar.jpg');
-export const AVATAR_BASE64 = AVATAR_BYTES.toString('base64');
+export const AVATAR_BYTES = readFileSync(PHOTO_PATH);
 
 /** A device whose data is that of the backup file. */
 export const createContextFromFile = async (file: unknown) => {
@@ -20,21 +20,11 @@ export const createContextFromFile = async (file: unknown) => {
 
 /** Gives every member a distinct JPEG, padded after its end marker. */
 export const addAvatars = async (context) => {
-  const { database } = context;
-  await database.transaction().execute(async (transaction) => {
-    for (const { id } of await transaction
-      .selectFrom('members')
-      .select('id')
-      .execute()) {
-      const bytes = Buffer.alloc(TYPICAL_PHOTO_BYTES, id);
-      AVATAR_BYTES.copy(bytes);
-      await transaction
-        .updateTable('members')
-        .set({ avatarPath: await writeAvatarFile(context, bytes) })
-        .where('id', '=', id)
-        .execute();
-    }
-  });
+  for (const { id } of await listMembers(context.database)) {
+    const bytes = Buffer.alloc(TYPICAL_PHOTO_BYTES, id);
+    AVATAR_BYTES.copy(bytes);
+    await setAvatarBytes(context, id, bytes);
+  }
 };
 
 /** Exports a backup of one volume, and returns its JSON value. */

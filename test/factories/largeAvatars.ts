@@ -1,5 +1,5 @@
-import { writeAvatarFile } from '@withal/core/members';
 import { createMemberFixture } from './members';
+import { setAvatarBytes } from './photo';
 
 const AVATAR_BYTE_COUNT = 10_000_000;
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
@@ -16,10 +16,6 @@ export const addLargeAvatarMembers = async (context) => {
       name,
       isDormant: true,
     });
-    await context.database
-      .updateTable('members')
-      .set({ avatarPath: await writeAvatarFile(context, bytes) })
-      .where('id', '=', id)
-      .execute();
+    await setAvatarBytes(context, id, bytes);
   }
 };

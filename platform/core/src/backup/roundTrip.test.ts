@@ -1,6 +1,5 @@
 import { deviceSettingsSchema } from '@withal/common';
 import {
-  AVATAR_BASE64,
   createContextFromFile,
   dumpTables,
   exportBackupFile,
@@ -15,6 +14,7 @@ import {
   importBackupFile,
 } from '@withal/test/factories/backupFile';
 import { createMemberFixture } from '@withal/test/factories/members';
+import { PHOTO_BASE64 } from '@withal/test/factories/photo';
 import { createCoreServices } from '@withal/test/support/context';
 import { setTimeZone } from '@withal/test/support/timeZone';
 import { format } from 'date-fns';
@@ -39,7 +39,7 @@ const members = ['Émile', 'さくら'].map((name) =>
     groupIds: [group.id],
     isDormant: true,
     archivedAt: removedAt,
-    avatarData: AVATAR_BASE64,
+    avatarData: PHOTO_BASE64,
   }),
 );
 const completeFile = createBackupFile({

@@ -4,7 +4,7 @@ import {
   findCloudObject,
   saveBackupFixture,
 } from '@withal/test/factories/cloud';
-import { AVATAR_BYTES } from '@withal/test/factories/backupDevice';
+import { addLargeAvatarMembers } from '@withal/test/factories/largeAvatars';
 import {
   createDemoMemberFixture,
   createMemberFixture,
@@ -12,7 +12,6 @@ import {
 import { createNoteFixture } from '@withal/test/factories/notes';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { readBackupBytes } from '../backup';
-import { writeAvatarFile } from '../members';
 import { CloudError, downloadCloudBackup, getCloudStatus } from '.';
 
 afterEach(() => vi.unstubAllGlobals());
@@ -90,11 +89,7 @@ it('round-trips 100 KB of emoji and Japanese without a global TextDecoder', asyn
 
 it('refuses a backup over 50 MB before any request', async () => {
   const context = await createCloudContext();
-  for (let index = 0; index < 40; index += 1)
-    await createMemberFixture(context);
-  const paddedJpeg = Buffer.concat([AVATAR_BYTES], 1_000_000);
-  const avatarPath = await writeAvatarFile(context, paddedJpeg);
-  await context.database.updateTable('members').set({ avatarPath }).execute();
+  await addLargeAvatarMembers(context);
 
   await expect(saveBackupFixture(context)).rejects.toMatchObject({
     code: 'tooLarge',

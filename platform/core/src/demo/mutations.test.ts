@@ -1,7 +1,8 @@
-import { AVATAR_BASE64, dumpTables } from '@withal/test/factories/backupDevice';
+import { dumpTables } from '@withal/test/factories/backupDevice';
 import { insertDataSet } from '@withal/test/factories/dataSet';
 import { createMemberFixture } from '@withal/test/factories/members';
 import { createNoteFixture } from '@withal/test/factories/notes';
+import { PHOTO_BASE64 } from '@withal/test/factories/photo';
 import { createTestContext } from '@withal/test/support/context';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { hasDemoData, loadDemoData, removeDemoData } from '.';
@@ -222,7 +223,7 @@ describe('removeDemoData', () => {
     const { fileStore } = context;
     await updateMember(context, demoMember.id, demoMember, {
       type: 'replace',
-      jpegBase64: AVATAR_BASE64,
+      jpegBase64: PHOTO_BASE64,
     });
 
     await removeDemoData(context);

@@ -1,9 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { dirname } from 'node:path';
-import {
-  AVATAR_BASE64,
-  listFilePaths,
-} from '@withal/test/factories/backupDevice';
+import { listFilePaths } from '@withal/test/factories/backupDevice';
 import {
   collectFailureOutcomes,
   runWithFailure,
@@ -15,6 +12,7 @@ import {
   importBackupFile,
 } from '@withal/test/factories/backupFile';
 import { createNoteFixture } from '@withal/test/factories/notes';
+import { PHOTO_BASE64 } from '@withal/test/factories/photo';
 import { createCoreServices, launchCore } from '@withal/test/support/context';
 import { expect, it, vi } from 'vitest';
 import { clearAllData } from '.';
@@ -25,7 +23,7 @@ import { createProfile, findProfile } from '../profile';
 const MARKER = 'private-marker';
 
 const file = createBackupFile({
-  members: [createMemberRecord({ avatarData: AVATAR_BASE64 })],
+  members: [createMemberRecord({ avatarData: PHOTO_BASE64 })],
   notes: [createNoteRecord({ body: MARKER })],
 });
 

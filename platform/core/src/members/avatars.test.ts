@@ -1,5 +1,6 @@
 import { readFileSync, renameSync } from 'node:fs';
 import { DAY_MS } from '@withal/common';
+import { PHOTO_BASE64 } from '@withal/test/factories/photo';
 import {
   createCoreServices,
   createTestContext,
@@ -20,13 +21,7 @@ import { openCoreContext } from '../launch';
 import { purgeExpiredRecords } from '../retention';
 
 const MEMBER_INPUT = { name: 'Wren', color: '#2fa69a' };
-const PHOTO = {
-  type: 'replace',
-  jpegBase64: readFileSync(
-    new URL('../../../../test/fixtures/avatar.jpg', import.meta.url),
-    'base64',
-  ),
-};
+const PHOTO = { type: 'replace', jpegBase64: PHOTO_BASE64 };
 const OTHER_PHOTO = { type: 'replace', jpegBase64: '/9j/2Q==' };
 
 const createMemberWithPhoto = async () => {

@@ -1,7 +1,6 @@
 import { readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { DAY_MS } from '@withal/common';
 import {
-  AVATAR_BASE64,
   createContextFromFile,
   exportAndReadBackup,
   exportBackupFile,
@@ -16,6 +15,7 @@ import {
   createSessionRecord,
 } from '@withal/test/factories/backupFile';
 import { createMemberFixture } from '@withal/test/factories/members';
+import { PHOTO_BASE64 } from '@withal/test/factories/photo';
 import { setTimeZone } from '@withal/test/support/timeZone';
 import { describe, expect, it, vi } from 'vitest';
 import { exportBackup, exportBackupBytes } from '..';
@@ -23,7 +23,7 @@ import { getAvatarDirectory, updateMember } from '../../members';
 
 const OPTIONS = { includeDemo: false };
 
-const member = createMemberRecord({ avatarData: AVATAR_BASE64 });
+const member = createMemberRecord({ avatarData: PHOTO_BASE64 });
 
 const createContext = () =>
   createContextFromFile(
@@ -98,7 +98,7 @@ it('excludes the writes that start during the export', async () => {
     createMemberFixture(context),
   ]);
 
-  expect(file.members).toMatchObject([{ avatarData: AVATAR_BASE64 }]);
+  expect(file.members).toMatchObject([{ avatarData: PHOTO_BASE64 }]);
 });
 
 it.each([

@@ -1,8 +1,4 @@
-import {
-  AVATAR_BASE64,
-  dumpTables,
-  listFilePaths,
-} from '@withal/test/factories/backupDevice';
+import { dumpTables, listFilePaths } from '@withal/test/factories/backupDevice';
 import {
   collectFailureOutcomes,
   runWithFailure,
@@ -16,6 +12,7 @@ import {
   createSessionRecord,
   importBackupFile,
 } from '@withal/test/factories/backupFile';
+import { PHOTO_BASE64 } from '@withal/test/factories/photo';
 import { createCoreServices, launchCore } from '@withal/test/support/context';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { listSafetyCopies, readSafetyCopy } from '..';
@@ -26,7 +23,7 @@ import { saveNoteDraft } from '../../notes';
 
 const UPDATED_AT = '2027-01-05T00:00:00Z';
 const group = createGroupRecord();
-const member = createMemberRecord({ avatarData: AVATAR_BASE64 });
+const member = createMemberRecord({ avatarData: PHOTO_BASE64 });
 const addedMember = createMemberRecord({
   avatarData: '/9j/AAAA',
   groupIds: [group.id],

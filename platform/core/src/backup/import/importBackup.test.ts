@@ -1,6 +1,5 @@
 import { DAY_MS } from '@withal/common';
 import {
-  AVATAR_BASE64,
   createContextFromFile,
   dumpTables,
   listFilePaths,
@@ -14,6 +13,7 @@ import {
   importBackupFile,
   parseBackupFile,
 } from '@withal/test/factories/backupFile';
+import { PHOTO_BASE64 } from '@withal/test/factories/photo';
 import { DEFAULT_TEST_TIME } from '@withal/test/fakes/clock';
 import { createTestContext } from '@withal/test/support/context';
 import { describe, expect, it, vi } from 'vitest';
@@ -29,7 +29,7 @@ const NEWER = '2027-01-05T00:00:00Z';
 const group = createGroupRecord();
 const member = createMemberRecord({
   groupIds: [group.id],
-  avatarData: AVATAR_BASE64,
+  avatarData: PHOTO_BASE64,
 });
 const note = createNoteRecord({ memberIds: [member.id] });
 const session = createSessionRecord({ memberId: member.id });

@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
-import {
-  AVATAR_BASE64,
-  AVATAR_BYTES,
-} from '@withal/test/factories/backupDevice';
+import { AVATAR_BYTES } from '@withal/test/factories/backupDevice';
 import {
   createBackupFile,
   createGroupRecord,
@@ -14,6 +11,7 @@ import {
   encodeBackupFile,
   parseBackupFile,
 } from '@withal/test/factories/backupFile';
+import { PHOTO_BASE64 } from '@withal/test/factories/photo';
 import { createFileStore } from '@withal/test/fakes/fileStore';
 import { createTemporaryDirectory } from '@withal/test/support/temporaryDirectory';
 import { describe, expect, it } from 'vitest';
@@ -138,7 +136,7 @@ describe('record problems', () => {
     ['missingMember', 'relationships', 'targetMemberId', randomUUID()],
     ['sameMember', 'relationships', 'targetMemberId', members[0].id],
     ['avatarNotJpeg', 'members', 'avatarData', 'iVBORw0KGgo='],
-    ['avatarNotJpeg', 'members', 'avatarData', `${AVATAR_BASE64}!`],
+    ['avatarNotJpeg', 'members', 'avatarData', `${PHOTO_BASE64}!`],
   ])('reports %s for %s.%s (%#)', async (code, recordType, field, value) => {
     const { problems } = await readWithField(recordType, field, value);
 
