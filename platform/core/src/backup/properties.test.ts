@@ -10,6 +10,7 @@ import {
   createMemberRecord,
   importBackupFile,
 } from '@withal/test/factories/backupFile';
+import { OVERLAPPING_SESSIONS_QUERY } from '@withal/test/factories/sessions';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { sql } from '../database';
@@ -61,12 +62,9 @@ it('leaves no overlapping sessions of one member after Merge', () =>
 
         await importBackupFile(context, file, 'merge');
 
-        const { rows } = await sql`
-        SELECT earlier.id FROM sessions AS earlier JOIN sessions AS later USING (memberId)
-        WHERE earlier.id <> later.id AND coalesce(earlier.deletedAt, later.deletedAt) IS NULL
-          AND later.startAt >= earlier.startAt
-          AND (earlier.endAt IS NULL OR later.startAt < earlier.endAt)
-      `.execute(context.database);
+        const { rows } = await sql
+          .raw(OVERLAPPING_SESSIONS_QUERY)
+          .execute(context.database);
         expect(rows).toEqual([]);
       },
     ),

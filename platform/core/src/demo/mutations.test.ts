@@ -4,6 +4,7 @@ import { createMemberFixture } from '@withal/test/factories/members';
 import { createNoteFixture } from '@withal/test/factories/notes';
 import { PHOTO_BASE64 } from '@withal/test/factories/photo';
 import { createTestContext } from '@withal/test/support/context';
+import { failStatements } from '@withal/test/support/sqlFaults';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { hasDemoData, loadDemoData, removeDemoData } from '.';
 import { createGroup, listGroups } from '../groups';
@@ -109,13 +110,9 @@ describe('loadDemoData', () => {
 
   it('writes nothing when its last insert fails', async () => {
     const expectedTables = await dumpTables(context);
-    const { execute } = context.sqlExecutor;
-    context.sqlExecutor.execute = (statement, parameters) =>
-      statement.startsWith('insert into "noteMembers"')
-        ? Promise.reject(new Error('disk is full'))
-        : execute(statement, parameters);
+    failStatements(context, /^insert into "noteMembers"/);
 
-    await expect(loadDemoData(context)).rejects.toThrow('disk is full');
+    await expect(loadDemoData(context)).rejects.toThrow('injected failure');
 
     expect(await dumpTables(context)).toEqual(expectedTables);
   });

@@ -4,6 +4,7 @@ import {
   createCoreServices,
   createTestContext,
 } from '@withal/test/support/context';
+import { failStatements } from '@withal/test/support/sqlFaults';
 import { beforeEach, expect, it } from 'vitest';
 import {
   createNote,
@@ -145,13 +146,11 @@ it('deletes only its own draft when a note is updated', async () => {
 it('rolls the update back when deleting its draft fails', async () => {
   const note = await createNoteFixture(context);
   await saveNoteDraft(context, note.id, DRAFT);
-  const { execute } = context.sqlExecutor;
-  context.sqlExecutor.execute = (statement, parameters) =>
-    statement.startsWith('delete from "noteDrafts"')
-      ? Promise.reject(new Error('disk I/O error'))
-      : execute(statement, parameters);
+  failStatements(context, /^delete from "noteDrafts"/);
 
-  await expect(updateNote(context, note.id, DRAFT)).rejects.toThrow('disk I/O');
+  await expect(updateNote(context, note.id, DRAFT)).rejects.toThrow(
+    'injected failure',
+  );
 
   expect(await findNote(context.database, note.id)).toEqual(note);
 });

@@ -6,6 +6,7 @@ import {
 } from '@withal/test/factories/members';
 import { createNoteFixture } from '@withal/test/factories/notes';
 import { createRelationshipFixture } from '@withal/test/factories/relationships';
+import { OVERLAPPING_SESSIONS_QUERY } from '@withal/test/factories/sessions';
 import { createTestContext } from '@withal/test/support/context';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
@@ -35,12 +36,7 @@ const PROPERTY_OPTIONS = { seed: 1, numRuns: 100 };
 
 /** Each query returns the rows that violate one invariant. */
 const VIOLATION_QUERIES = {
-  'overlapping sessions': `
-    SELECT earlier.id FROM sessions earlier JOIN sessions later USING (memberId)
-    WHERE earlier.id <> later.id
-      AND earlier.deletedAt IS NULL AND later.deletedAt IS NULL
-      AND earlier.startAt <= later.startAt
-      AND (earlier.endAt IS NULL OR earlier.endAt > later.startAt)`,
+  'overlapping sessions': OVERLAPPING_SESSIONS_QUERY,
   'endAt not after startAt': `SELECT id FROM sessions WHERE endAt <= startAt`,
   'open session of an archived or dormant member': `
     SELECT sessions.id FROM sessions JOIN members ON members.id = memberId

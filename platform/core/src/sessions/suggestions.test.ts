@@ -1,8 +1,8 @@
-import { describe, expect, it } from 'vitest';
 import {
   getHourInterval,
   getTimeAtHour,
-} from '../../../../test/factories/sessions';
+} from '@withal/test/factories/sessions';
+import { describe, expect, it } from 'vitest';
 import { suggestEndAt, suggestOverlapCorrection } from './suggestions';
 
 describe('suggestEndAt', () => {
