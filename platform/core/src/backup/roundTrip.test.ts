@@ -117,17 +117,28 @@ describe('a file with every field', () => {
   });
 });
 
-it('keeps the instant of a session across time zones', async () => {
-  setTimeZone('Europe/Berlin');
-  const source = await createContextFromFile(createBackupFile());
-  source.clock.setTime('2027-01-15T09:00:00');
-  await toggleFronting(source, (await createMemberFixture(source)).id);
+describe('a session that started at 09:00 in Berlin', () => {
+  const exportBerlinSession = async () => {
+    setTimeZone('Europe/Berlin');
+    const context = await createContextFromFile(createBackupFile());
+    context.clock.setTime('2027-01-15T09:00:00');
+    await toggleFronting(context, (await createMemberFixture(context)).id);
+    return exportBackupFile(context);
+  };
 
-  const file = await exportBackupFile(source);
-  setTimeZone('America/New_York');
-  const target = await createContextFromFile(file);
+  it('is exported in UTC', async () => {
+    const { sessions } = await exportBerlinSession();
 
-  const [session] = await listOpenSessions(target.database);
-  expect(file.sessions[0].startAt).toBe('2027-01-15T08:00:00.000Z');
-  expect(format(session.startAt, 'HH:mm')).toBe('03:00');
+    expect(sessions[0].startAt).toBe('2027-01-15T08:00:00.000Z');
+  });
+
+  it('starts at 03:00 after an import in New York', async () => {
+    const file = await exportBerlinSession();
+    setTimeZone('America/New_York');
+
+    const { database } = await createContextFromFile(file);
+
+    const [session] = await listOpenSessions(database);
+    expect(format(session.startAt, 'HH:mm')).toBe('03:00');
+  });
 });

@@ -53,7 +53,7 @@ describe('ten years of 500 members with photos', () => {
     expect(differingTables).toEqual([]);
   });
 
-  it('is refused for Cloud Save before all of it is serialized', async () => {
+  it('is rejected for Cloud Save before all of it is serialized', async () => {
     const onProgress = vi.fn();
 
     const result = await exportBackupBytes(source, {

@@ -47,7 +47,7 @@ it('encrypts a backup of exactly 50 MB', () => {
   expect(body.length).toBe(50_000_040);
 });
 
-it('refuses a backup over 50 MB', () => {
+it('rejects a backup over 50 MB', () => {
   const plaintext = new Uint8Array(50_000_001);
 
   expect(() => encryptBackup(cryptoProvider, plaintext, KEY_HEX)).toThrow(

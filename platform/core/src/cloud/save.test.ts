@@ -87,7 +87,7 @@ it('round-trips 100 KB of emoji and Japanese without a global TextDecoder', asyn
   expect(notes.map(({ body }) => body)).toEqual(expectedBodies);
 });
 
-it('refuses a backup over 50 MB before any request', async () => {
+it('rejects a backup over 50 MB before any request', async () => {
   const context = await createCloudContext();
   await addLargeAvatarMembers(context);
 
@@ -97,7 +97,7 @@ it('refuses a backup over 50 MB before any request', async () => {
   expect(context.cloudStore.getRequestCount()).toBe(0);
 });
 
-it('refuses to save without a key', async () => {
+it('rejects a save without a key', async () => {
   const context = await createCloudContext();
   await context.secureStore.deleteCloudKey();
 

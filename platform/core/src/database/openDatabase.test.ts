@@ -8,7 +8,7 @@ import { runMigrations } from './runMigrations';
 
 const createDatabasePath = () => `${createTemporaryDirectory()}/test.sqlite`;
 
-it('refuses a database that is newer than the app', async () => {
+it('rejects a database that is newer than the app', async () => {
   const executor = createSqlExecutor(createDatabasePath());
   await sql`PRAGMA user_version = 99`.execute(await openDatabase(executor));
 

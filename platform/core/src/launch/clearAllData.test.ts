@@ -137,7 +137,7 @@ it.each([
   },
 );
 
-it('keeps a diary that was started while the flag could not be cleared', async () => {
+it('keeps a profile that was created while the flag could not be cleared', async () => {
   const context = await createDevice();
   const clearFlags = rejectCalls(context.flagStore, 'clearFlags');
   await expect(clearAllData(context)).rejects.toThrow('injected failure');

@@ -54,18 +54,21 @@ it.each([
   ['fileStore', 'deletePath'],
   ['fileStore', 'listDirectory'],
   ['flagStore', 'getFlag'],
-])('opens the diary although %s.%s fails', async (serviceName, methodName) => {
-  const context = await createContext();
-  vi.spyOn(context[serviceName], methodName).mockRejectedValue(
-    new Error('EIO'),
-  );
+])(
+  'opens the database although %s.%s fails',
+  async (serviceName, methodName) => {
+    const context = await createContext();
+    vi.spyOn(context[serviceName], methodName).mockRejectedValue(
+      new Error('EIO'),
+    );
 
-  const { database } = await launchCore(context);
+    const { database } = await launchCore(context);
 
-  expect(await findProfile(database)).toMatchObject({ name: 'Harbor' });
-});
+    expect(await findProfile(database)).toMatchObject({ name: 'Harbor' });
+  },
+);
 
-it('opens the diary although the database rejects every write', async () => {
+it('opens a read-only database', async () => {
   const context = await createContext();
   context.clock.advanceTime(30 * DAY_MS);
   await sql`PRAGMA query_only = ON`.execute(context.database);

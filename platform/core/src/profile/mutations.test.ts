@@ -14,7 +14,7 @@ it('completes setup with the lock off', async () => {
   });
 });
 
-it('refuses a second profile', async () => {
+it('rejects a second profile', async () => {
   const context = await createTestContext();
   await createProfile(context, { name: 'Harbor' });
 

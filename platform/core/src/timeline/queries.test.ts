@@ -39,7 +39,7 @@ describe('entries', () => {
     });
   });
 
-  it('mixes notes, starts and ends, newest first', async () => {
+  it('interleaves notes, starts and ends, newest first', async () => {
     await createSessionFixture(context, {
       memberId: wren.id,
       ...parseInterval('2027-01-08T09:00Z', '2027-01-08T11:00Z'),

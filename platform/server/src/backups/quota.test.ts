@@ -22,7 +22,7 @@ it.each([
   [400_000, 200],
   [400_001, 507],
 ])(
-  'with 400000 bytes free, answers %i bytes with %i',
+  'with 400000 bytes free, responds to %i bytes with %i',
   async (size, expectedStatus) => {
     const { url } = await createServerFixture(ENVIRONMENT);
     await putNewObject(url, 600_000);

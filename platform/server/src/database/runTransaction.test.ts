@@ -33,7 +33,7 @@ describe('while PostgreSQL is unreachable', () => {
     ['PUT', (url: string) => putObject(url, BODY)],
     ['GET', (url: string) => fetch(url)],
     ['DELETE', (url: string) => fetch(url, { method: 'DELETE' })],
-  ])('answers %s with 503', async (_method, sendRequest) => {
+  ])('responds to %s with 503', async (_method, sendRequest) => {
     const { backupUrl, relay } = await createRelayedServer();
     relay.disconnect();
 
@@ -42,7 +42,7 @@ describe('while PostgreSQL is unreachable', () => {
     expect(response.status).toBe(503);
   });
 
-  it('answers /health with 503', async () => {
+  it('responds to /health with 503', async () => {
     const { url, relay } = await createRelayedServer();
     relay.disconnect();
 

@@ -24,7 +24,7 @@ const OPEN_TRANSACTIONS_QUERY = `
   WHERE datname = current_database() AND state = 'idle in transaction'`;
 
 describe('PUT', () => {
-  it('answers with the metadata and an ETag', async () => {
+  it('responds with the metadata and an ETag', async () => {
     const { backupUrl } = await createServerFixture();
 
     const response = await putObject(backupUrl, BODY);
@@ -76,7 +76,7 @@ describe('PUT', () => {
     [0, 400],
     [39, 400],
     [50_000_041, 413],
-  ])('answers a body of %i bytes with %i', async (size, expectedStatus) => {
+  ])('responds to a body of %i bytes with %i', async (size, expectedStatus) => {
     const { backupUrl } = await createServerFixture();
 
     const response = await putObject(backupUrl, Buffer.alloc(size));
@@ -88,7 +88,7 @@ describe('PUT', () => {
     [100, 200],
     [50_000_041, 413],
   ])(
-    'answers a chunked body of %i bytes with %i',
+    'responds to a chunked body of %i bytes with %i',
     async (size, expectedStatus) => {
       const { backupUrl } = await createServerFixture();
 
@@ -103,7 +103,7 @@ describe('PUT', () => {
     },
   );
 
-  it('answers another content type with 415', async () => {
+  it('responds to another content type with 415', async () => {
     const { backupUrl } = await createServerFixture();
 
     const response = await putObject(backupUrl, BODY, {
@@ -151,7 +151,7 @@ describe('PUT with If-Match', () => {
     expect(await downloadDigest(backupUrl)).toBe(getDigest(NEW_BODY));
   });
 
-  it('refuses a stale ETag with 412', async () => {
+  it('rejects a stale ETag with 412', async () => {
     const { backupUrl } = await createServerFixture();
     const { headers } = await putObject(backupUrl, BODY);
     await putObject(backupUrl, NEW_BODY);
@@ -164,7 +164,7 @@ describe('PUT with If-Match', () => {
     expect(await downloadDigest(backupUrl)).toBe(getDigest(NEW_BODY));
   });
 
-  it('answers 412 when the object does not exist', async () => {
+  it('responds with 412 when the object does not exist', async () => {
     const { backupUrl } = await createServerFixture();
 
     const response = await putObject(backupUrl, BODY, { 'If-Match': '*' });
@@ -206,7 +206,7 @@ describe('GET', () => {
     });
   });
 
-  it('answers 404 for another ID', async () => {
+  it('responds with 404 for another ID', async () => {
     const { url, backupUrl } = await createServerFixture();
     await putObject(backupUrl, BODY);
 
@@ -247,7 +247,7 @@ describe('GET', () => {
     expect(getDigest(receivedBody)).toBe(getDigest(body));
   });
 
-  it('answers 500 instead of a truncated body when a chunk is missing', async () => {
+  it('responds with 500 instead of a truncated body when a chunk is missing', async () => {
     const { backupUrl, databaseUrl } = await createServerFixture();
     await putObject(backupUrl, randomBytes(2_500_000));
     await runQuery(
@@ -283,7 +283,7 @@ describe('DELETE', () => {
     expect(rows).toEqual([{ data: NEW_BODY }]);
   });
 
-  it('answers 204 when the object does not exist', async () => {
+  it('responds with 204 when the object does not exist', async () => {
     const { backupUrl } = await createServerFixture();
 
     const response = await fetch(backupUrl, { method: 'DELETE' });
@@ -293,7 +293,7 @@ describe('DELETE', () => {
 });
 
 it.each(['PUT', 'GET', 'DELETE'])(
-  'answers %s with 400 when the ID is not a UUID',
+  'responds to %s with 400 when the ID is not a UUID',
   async (method) => {
     const { url } = await createServerFixture();
 

@@ -14,7 +14,7 @@ skipWithoutPostgres();
 
 const BODY = Buffer.alloc(100, 1);
 
-it('answers /health with 200', async () => {
+it('responds to /health with 200', async () => {
   const { url } = await createServerFixture();
 
   const response = await fetch(`${url}/health`);
@@ -30,7 +30,7 @@ it('has no route that lists backups', async () => {
   expect(response.status).toBe(404);
 });
 
-it('answers invalid percent-encoding with 400', async () => {
+it('responds to invalid percent-encoding with 400', async () => {
   const { backupUrl } = await createServerFixture();
 
   const response = await fetch(`${backupUrl}%E0`);
@@ -72,7 +72,7 @@ describe('rate limit', () => {
       headers: { 'X-Forwarded-For': forwardedFor },
     });
 
-  it('answers 429 with Retry-After above the limit', async () => {
+  it('responds with 429 with Retry-After above the limit', async () => {
     const { backupUrl } = await createServerFixture({
       RATE_LIMIT_PER_MINUTE: '1',
     });

@@ -113,21 +113,15 @@ it.each([
   expect(backup.members).toMatchObject([{ name: 'Wren', avatarData: null }]);
 });
 
-describe('after a failed write', () => {
-  const runFailingExport = async () => {
-    const context = await createContext();
-    vi.spyOn(context.fileStore, 'appendFile').mockRejectedValue(
-      new Error('ENOSPC'),
-    );
-    await expect(exportBackup(context, OPTIONS)).rejects.toThrow('ENOSPC');
-    return context;
-  };
+it('leaves no partial file after a failed write', async () => {
+  const context = await createContext();
+  vi.spyOn(context.fileStore, 'appendFile').mockRejectedValue(
+    new Error('ENOSPC'),
+  );
 
-  it('leaves no partial file', async () => {
-    const { fileStore } = await runFailingExport();
+  await expect(exportBackup(context, OPTIONS)).rejects.toThrow('ENOSPC');
 
-    expect(listFilePaths(fileStore.cacheDirectory)).toEqual([]);
-  });
+  expect(listFilePaths(context.fileStore.cacheDirectory)).toEqual([]);
 });
 
 describe('with demo data', () => {

@@ -74,7 +74,7 @@ it.each([
   ['keeps the end of a session with the same start', '9-10', '9-', '9-10'],
   ['coalesces open sessions with the same start', '9-', '9-', '9-'],
   ['coalesces a chain of overlaps', '7-9 10-12', '8-11', '7-12'],
-  ['keeps adjacent sessions apart', '8-9', '9-10', '8-9 9-10'],
+  ['does not coalesce adjacent sessions', '8-9', '9-10', '8-9 9-10'],
 ])('%s', async (_, localIntervals, fileIntervals, expectedIntervals) => {
   const context = await createContextFromFile(createFile(localIntervals));
 

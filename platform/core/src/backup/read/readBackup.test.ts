@@ -81,7 +81,7 @@ describe('file problems', () => {
     ]);
   });
 
-  it('refuses a file over 50 MB without reading it', async () => {
+  it('rejects a file over 50 MB without reading it', async () => {
     const fileStore = createFileStore(createTemporaryDirectory());
     const missingFile = {
       name: 'large.json',

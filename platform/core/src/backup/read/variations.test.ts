@@ -5,7 +5,7 @@ import { expect, it } from 'vitest';
 import { exportBackup } from '..';
 import { findProfile } from '../../profile';
 
-const cleanText = readFileSync('test/fixtures/backup/backup.json', 'utf8');
+const fixtureText = readFileSync('test/fixtures/backup/backup.json', 'utf8');
 
 const OPTIONAL_FIELDS = [
   'archivedAt',
@@ -28,7 +28,7 @@ const OPTIONAL_FIELDS = [
 ];
 
 const mapEntries = (transformEntries) =>
-  JSON.parse(cleanText, (_, value) =>
+  JSON.parse(fixtureText, (_, value) =>
     value?.constructor === Object
       ? Object.fromEntries(transformEntries(Object.entries(value)))
       : value,
@@ -45,7 +45,7 @@ const toOffsetTime = (isoTime: string) =>
     .replace('Z', '+05:30');
 
 it('imports every record of the fixture', async () => {
-  const context = await createContextFromFile(cleanText);
+  const context = await createContextFromFile(fixtureText);
 
   const { counts } = await exportBackup(context, { includeDemo: true });
 
@@ -59,7 +59,7 @@ it('imports every record of the fixture', async () => {
 });
 
 it("ignores the fixture's device settings", async () => {
-  const context = await createContextFromFile(cleanText);
+  const context = await createContextFromFile(fixtureText);
 
   expect(await findProfile(context.database)).toMatchObject({
     appLock: false,
@@ -69,9 +69,9 @@ it("ignores the fixture's device settings", async () => {
 });
 
 it.each([
-  ['a BOM', `\ufeff${cleanText}`],
-  ['CRLF', cleanText.replaceAll('\n', '\r\n')],
-  ['minified JSON', JSON.stringify(JSON.parse(cleanText))],
+  ['a BOM', `\ufeff${fixtureText}`],
+  ['CRLF', fixtureText.replaceAll('\n', '\r\n')],
+  ['minified JSON', JSON.stringify(JSON.parse(fixtureText))],
   ['reversed keys', mapEntries((entries) => entries.toReversed())],
   ['unknown keys', mapEntries((entries) => [...entries, ['extra', [1]]])],
   [
@@ -88,23 +88,23 @@ it.each([
   ],
   [
     'upper-case UUIDs',
-    cleanText.replace(/"[0-9a-f-]{36}"/g, (id) => id.toUpperCase()),
+    fixtureText.replace(/"[0-9a-f-]{36}"/g, (id) => id.toUpperCase()),
   ],
   [
     'upper-case colours',
-    cleanText.replace(/#[0-9a-f]{6}/g, (color) => color.toUpperCase()),
+    fixtureText.replace(/#[0-9a-f]{6}/g, (color) => color.toUpperCase()),
   ],
   [
     'times with an offset',
-    cleanText.replace(/[\d-]{10}T[\d:.]+Z/g, toOffsetTime),
+    fixtureText.replace(/[\d-]{10}T[\d:.]+Z/g, toOffsetTime),
   ],
-  ['times without milliseconds', cleanText.replaceAll('.000Z', 'Z')],
-  ['times with microseconds', cleanText.replaceAll('.000Z', '.000000Z')],
-  ['a space between date and time', cleanText.replace(/(\d)T(\d)/g, '$1 $2')],
-  ['offsets without a colon', cleanText.replaceAll('.000Z', '+0000')],
-  ['NUL in a name', cleanText.replace('Wren', 'Wr\\u0000en')],
-])('reads a file with %s like the clean file', async (_, file) => {
-  const expectedBackup = await parseBackupFile(cleanText);
+  ['times without milliseconds', fixtureText.replaceAll('.000Z', 'Z')],
+  ['times with microseconds', fixtureText.replaceAll('.000Z', '.000000Z')],
+  ['a space between date and time', fixtureText.replace(/(\d)T(\d)/g, '$1 $2')],
+  ['offsets without a colon', fixtureText.replaceAll('.000Z', '+0000')],
+  ['NUL in a name', fixtureText.replace('Wren', 'Wr\\u0000en')],
+])('reads a file with %s like the unmodified fixture', async (_, file) => {
+  const expectedBackup = await parseBackupFile(fixtureText);
 
   const backup = await parseBackupFile(file);
 
