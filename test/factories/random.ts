@@ -1,17 +1,22 @@
 import { createHash } from 'node:crypto';
+import { createRandomGenerator } from '@withal/core/demo';
 
-/** A deterministic generator. Streams of one seed are independent. */
+const FRACTION_DENOMINATOR = 2 ** 24;
+
+const hashText = (text: string) => createHash('sha256').update(text).digest();
+
+/** A deterministic generator. Each streamName of one seed has its own sequence. */
 export const createRandom = (seed: number, streamName: string) => {
-  let counter = 0;
-  const getDigest = () =>
-    createHash('sha256').update(`${seed}:${streamName}:${counter++}`).digest();
+  const streamKey = `${seed}:${streamName}`;
+  // createRandomGenerator requires a positive seed.
+  const getInteger = createRandomGenerator(
+    hashText(streamKey).readUIntBE(0, 3) + 1,
+  );
+  let uuidCount = 0;
 
   /** Returns a number from 0, inclusive, to 1, exclusive. */
-  const getFraction = () => getDigest().readUInt32BE() / 2 ** 32;
-
-  /** Both bounds are inclusive. */
-  const getInteger = (min: number, max: number) =>
-    min + Math.floor(getFraction() * (max - min + 1));
+  const getFraction = () =>
+    getInteger(0, FRACTION_DENOMINATOR - 1) / FRACTION_DENOMINATOR;
 
   return {
     getInteger,
@@ -22,7 +27,7 @@ export const createRandom = (seed: number, streamName: string) => {
     pickSkewedItem: <Item>(items: readonly Item[]) =>
       items[Math.floor(getFraction() ** 3 * items.length)],
     generateUuid: () =>
-      getDigest()
+      hashText(`${streamKey}:uuid:${uuidCount++}`)
         .toString('hex', 0, 15)
         .replace(/(.{8})(.{4})(.{3})(.{3})(.{12})/, '$1-$2-4$3-8$4-$5'),
   };
