@@ -8,6 +8,7 @@ import { listDraftRows } from '../queries';
 import { createSafetyCopy } from '../safetyCopies';
 import { restoreDrafts } from './drafts';
 import { planMerge, type ImportSummary } from './planMerge';
+import { restoreLinks } from './restoreLinks';
 import { writeRecords } from './writeRecords';
 
 export type ImportMode = 'merge' | 'replace';
@@ -50,6 +51,7 @@ const applyBackup = async (
   await writeRecords({ context, transaction, importedAt }, plan, {
     onProgress,
   });
+  await restoreLinks(transaction, plan.tiedRecords, plan.addedIds);
   await restoreDrafts(transaction, [...localDrafts, ...backup.drafts]);
   return plan.summary;
 };

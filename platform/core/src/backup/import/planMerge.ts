@@ -23,6 +23,9 @@ export type ImportSummary = {
 export type MergePlan = BackupRecords & {
   /** Null keeps the local profile. */
   profile: BackupProfile | null;
+  tiedRecords: Pick<BackupRecords, 'members' | 'notes'>;
+  /** The ids of the records that this device does not have. */
+  addedIds: Set<string>;
   summary: ImportSummary;
 };
 
@@ -44,54 +47,62 @@ export const planMerge = async (
   backup: Backup,
   now: number,
 ): Promise<MergePlan> => {
-  const counts = { addedCount: 0, updatedCount: 0 };
+  const addedIds = new Set<string>();
+  let updatedCount = 0;
 
-  const selectNewerRecords = async <
-    Item extends { id: string; updatedAt: number },
-  >(
+  const compareRecords = async <Item extends { id: string; updatedAt: number }>(
     table: RecordType,
     records: Item[],
-  ): Promise<Item[]> => {
+  ): Promise<{ newer: Item[]; tied: Item[] }> => {
     const localUpdatedAtById = await getUpdatedAtById(transaction, table);
-    const newerRecords = records.filter(
-      ({ id, updatedAt }) =>
-        updatedAt > (localUpdatedAtById.get(id) ?? -Infinity),
-    );
-    for (const { id } of newerRecords) {
-      counts[localUpdatedAtById.has(id) ? 'updatedCount' : 'addedCount'] += 1;
+    const newer: Item[] = [];
+    const tied: Item[] = [];
+    for (const record of records) {
+      const localUpdatedAt = localUpdatedAtById.get(record.id);
+      if (localUpdatedAt === undefined) {
+        addedIds.add(record.id);
+        newer.push(record);
+      } else if (record.updatedAt > localUpdatedAt) {
+        updatedCount += 1;
+        newer.push(record);
+      } else if (record.updatedAt === localUpdatedAt) {
+        tied.push(record);
+      }
     }
-    return newerRecords;
+    return { newer, tied };
   };
 
   const localProfile = await findProfile(transaction);
   const isProfileNewer =
     backup.profile.updatedAt > (localProfile?.updatedAt ?? -Infinity);
-  if (localProfile && isProfileNewer) counts.updatedCount += 1;
+  if (localProfile && isProfileNewer) updatedCount += 1;
 
-  const members = await selectNewerRecords('members', backup.members);
-  const groups = await selectNewerRecords('groups', backup.groups);
-  const notes = await selectNewerRecords('notes', backup.notes);
-  const relationships = await selectNewerRecords(
+  const members = await compareRecords('members', backup.members);
+  const groups = await compareRecords('groups', backup.groups);
+  const notes = await compareRecords('notes', backup.notes);
+  const relationships = await compareRecords(
     'relationships',
     backup.relationships,
   );
   const { sessions, coalescedSessionCount } = reconcileSessions({
     localSessions: (await listRows(transaction, 'sessions')).map(toSession),
-    importedSessions: await selectNewerRecords('sessions', backup.sessions),
+    importedSessions: (await compareRecords('sessions', backup.sessions)).newer,
     inactiveSinceByMemberId: getInactiveSinceByMemberId([
       ...(await listMembers(transaction)),
-      ...members,
+      ...members.newer,
     ]),
     exportedAt: backup.exportedAt,
     now,
   });
   return {
     profile: isProfileNewer ? backup.profile : null,
-    members,
-    groups,
-    relationships,
+    members: members.newer,
+    groups: groups.newer,
+    relationships: relationships.newer,
     sessions,
-    notes,
-    summary: { ...counts, coalescedSessionCount },
+    notes: notes.newer,
+    tiedRecords: { members: members.tied, notes: notes.tied },
+    addedIds,
+    summary: { addedCount: addedIds.size, updatedCount, coalescedSessionCount },
   };
 };
