@@ -10,9 +10,14 @@ import {
   type Driver,
 } from './kysely.cjs';
 
+// Android can mount the app again while a transaction is open, so the mutex
+// belongs to the connection instead of to one Kysely instance.
+const mutexByExecutor = new WeakMap<SqlExecutor, Mutex>();
+
 const createDriver = (executor: SqlExecutor): Driver => {
   // Keeps other callers' statements out of an open transaction. Not reentrant.
-  const mutex = new Mutex();
+  const mutex = mutexByExecutor.get(executor) ?? new Mutex();
+  mutexByExecutor.set(executor, mutex);
 
   const connection: DatabaseConnection = {
     executeQuery: async <Row>({ sql, parameters }: CompiledQuery) => ({

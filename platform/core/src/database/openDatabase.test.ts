@@ -63,3 +63,19 @@ it('keeps a concurrent write when a transaction rolls back', async () => {
   const { rows } = await sql`SELECT name FROM items`.execute(database);
   expect(rows).toEqual([{ name: 'kept' }]);
 });
+
+it('serializes the transactions of two instances on one connection', async () => {
+  const executor = createSqlExecutor(':memory:');
+  const databases = [
+    await openDatabase(executor),
+    await openDatabase(executor),
+  ];
+
+  const results = await Promise.all(
+    databases.map((database) =>
+      database.transaction().execute(async () => 'committed'),
+    ),
+  );
+
+  expect(results).toEqual(['committed', 'committed']);
+});
