@@ -18,7 +18,11 @@ import {
 } from '../members';
 import { deleteSession, switchFronters, toggleFronting } from '../sessions';
 
-const NO_USAGE = { editedMemberCount: 0, recordedSessionCount: 0 };
+const NO_USAGE = {
+  editedMemberCount: 0,
+  editedNoteCount: 0,
+  recordedSessionCount: 0,
+};
 
 let context;
 let demoMember;
@@ -115,6 +119,7 @@ describe('getDemoUsage', () => {
 
     expect(await getDemoUsage(database)).toEqual({
       editedMemberCount: 1,
+      editedNoteCount: 0,
       recordedSessionCount: 1,
     });
   });

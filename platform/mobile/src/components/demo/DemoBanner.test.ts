@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { hasDemoData } from '@withal/core/demo';
-import { pressButton, pressControl, renderApp } from '@withal/test/support/app';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '@withal/test/support/app';
 import { createNewDevice } from '@withal/test/support/device';
 
 const startWithDemoData = async () => {
@@ -38,6 +44,19 @@ it('counts the sessions that the user recorded in the confirmation', async () =>
   expect(
     screen.getByText(/1 session you recorded for demo members/),
   ).toBeOnTheScreen();
+});
+
+it('counts an edited demo note in the confirmation', async () => {
+  await startWithDemoData();
+  await openTab('Timeline');
+  await pressButton(/^Side by side/);
+  await enterText('Note', 'My own words');
+  await pressButton('Save');
+  await openTab('Home');
+
+  await pressButton('Remove demo data');
+
+  expect(screen.getByText(/1 demo note you edited/)).toBeOnTheScreen();
 });
 
 it('hides the banner after a removal from Settings', async () => {
