@@ -1,12 +1,14 @@
 import {
+  CommonActions,
+  useIsFocused,
   useNavigation,
   usePreventRemove,
-  CommonActions,
   type NavigationAction,
 } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { confirmAction } from '../lib/dialogs';
+import { dismissOpenDialog } from '../stores/dialogStore';
 
 const confirmDiscard = (): Promise<boolean> =>
   confirmAction({
@@ -26,16 +28,25 @@ export const useDiscardGuard = (
   confirmClose: () => Promise<boolean> = confirmDiscard,
 ): ((action?: NavigationAction) => void) => {
   const navigation = useNavigation();
-  const isClosingRef = useRef(false);
+  const isFocused = useIsFocused();
+  const closeActionRef = useRef<NavigationAction | null>(null);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isClosingRef.current || (await confirmClose()))
+    if (closeActionRef.current || (await confirmClose()))
       navigation.dispatch(data.action);
   });
 
+  // A picker can cover the editor while its write is pending.
+  useEffect(() => {
+    if (isFocused && closeActionRef.current)
+      navigation.dispatch(closeActionRef.current);
+  }, [isFocused, navigation]);
+
   return (action = CommonActions.goBack()) => {
-    isClosingRef.current = true;
-    // The user may have left the editor while its write was pending.
-    if (navigation.isFocused()) navigation.dispatch(action);
+    closeActionRef.current = action;
+    if (!navigation.isFocused()) return;
+    // A confirmation that opened during the write no longer applies.
+    dismissOpenDialog();
+    navigation.dispatch(action);
   };
 };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 import { useMemberPickerStore } from '../stores/memberPickerStore';
 
 export type MemberPickerOptions = {
@@ -19,6 +20,7 @@ type OpenMemberPicker = (
 export const useMemberPicker = (): OpenMemberPicker => {
   const navigation = useNavigation();
   return (options, onPick) => {
+    Keyboard.dismiss();
     useMemberPickerStore.setState({ onPick });
     navigation.navigate('MemberPicker', options);
   };

@@ -8,6 +8,9 @@ export const useDialogStore = createAppStore<{ dialog: OpenDialog | null }>({
   dialog: null,
 });
 
+export const dismissOpenDialog = (): void =>
+  useDialogStore.getState().dialog?.dismissDialog();
+
 /** Replaces any open dialog. Resolves null when the user dismisses it. */
 export const openDialog = <Result>(
   renderContent: (closeDialog: (result: Result | null) => void) => ReactNode,
@@ -18,7 +21,7 @@ export const openDialog = <Result>(
       resolve(result);
     };
     Keyboard.dismiss();
-    useDialogStore.getState().dialog?.dismissDialog();
+    dismissOpenDialog();
     useDialogStore.setState({
       dialog: {
         content: renderContent(closeDialog),

@@ -8,6 +8,8 @@ type EditorScreenProps = PropsWithChildren<{
   title?: string;
   isSaving: boolean;
   onSave: () => void;
+  /** Stays below the header at any scroll position. */
+  status?: ReactNode;
   footer?: ReactNode;
 }>;
 
@@ -16,19 +18,23 @@ export const EditorScreen = ({
   title,
   isSaving,
   onSave,
+  status,
   footer,
   children,
 }: EditorScreenProps): ReactElement => {
   const { t } = useTranslation();
   const header = (
-    <StackHeader title={title} exit="close">
-      <Button
-        label={t('common.save')}
-        size="small"
-        isBusy={isSaving}
-        onPress={onSave}
-      />
-    </StackHeader>
+    <>
+      <StackHeader title={title} exit="close">
+        <Button
+          label={t('common.save')}
+          size="small"
+          isBusy={isSaving}
+          onPress={onSave}
+        />
+      </StackHeader>
+      {status}
+    </>
   );
   return (
     <ScrollScreen header={header} footer={footer}>

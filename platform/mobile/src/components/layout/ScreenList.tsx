@@ -30,7 +30,6 @@ export const ScreenList = <Item,>(
 
   return (
     <ItemCountContext value={itemCountRef}>
-      {' '}
       <FlashList
         CellRendererComponent={ListCell}
         keyboardDismissMode="on-drag"

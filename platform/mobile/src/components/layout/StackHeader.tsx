@@ -23,6 +23,10 @@ export const StackHeader = ({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTitleBelow = useLayoutMetrics().isLargeText && !!children;
+  // A second tap before the next render must not also close the screen below.
+  const goBack = (): void => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
   const heading = title !== undefined && (
     <Text role="heading" variant="title" numberOfLines={2}>
       {title}
@@ -34,7 +38,7 @@ export const StackHeader = ({
         <IconButton
           icon={EXIT_ICONS[exit]}
           label={t(`common.${exit}`)}
-          onPress={navigation.goBack}
+          onPress={goBack}
         />
         <View className="flex-1">{!isTitleBelow && heading}</View>
         {children}

@@ -2,7 +2,7 @@ import type { Member } from '@withal/common';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useMemberPicker } from '../../hooks';
 import { MemberChip } from '../members/MemberChip';
 import { Chip, Text } from '../ui';
@@ -32,7 +32,6 @@ export const MemberTagField = ({
   const title = t('notes.editor.tagMembers');
 
   const pickMembers = (): void => {
-    Keyboard.dismiss();
     openMemberPicker({ title, mode: 'multiple', selectedIds: value }, onChange);
   };
 

@@ -1,29 +1,24 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions } from '@react-navigation/native';
 import type { Member, Note, NoteDraft } from '@withal/common';
-import { createNote, updateNote } from '@withal/core/notes';
-import { isSameDay } from 'date-fns/isSameDay';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useMutation, useServices } from '../../hooks';
-import { showToast } from '../../lib/toasts';
-import { revealNote } from '../../stores/timelineStore';
-import { ScrollScreen, StackHeader } from '../layout';
+import { useServices } from '../../hooks';
+import { getFronterIds } from '../../stores/fronterStore';
+import { EditorScreen } from '../layout';
 import { DemoRecordNotice } from '../members/DemoRecordNotice';
 import { Button } from '../ui';
 import { NoteDetailFields } from './NoteDetailFields';
 import { NoteFormStatus } from './NoteFormStatus';
-import {
-  noteFormSchema,
-  toFormValues,
-  type NoteFields,
-} from './noteFormValues';
+import { noteFormSchema, toFormValues } from './noteFormValues';
 import { NoteTextFields } from './NoteTextFields';
 import { RestoredDraftNotice } from './RestoredDraftNotice';
 import { useDraftAutosave } from './useDraftAutosave';
 import { useDraftGuard } from './useDraftGuard';
 import { useNoteDeletion } from './useNoteDeletion';
+import { useNoteSave } from './useNoteSave';
 
 type NoteFormProps = {
   title: string;
@@ -68,19 +63,12 @@ export const NoteForm = ({
   const { draftWriter, hasDraftError } = useDraftAutosave(noteId, form);
   const closeEditor = useDraftGuard(noteId, formState.isDirty, draftWriter);
   const deleteNote = useNoteDeletion(closeEditor);
-  const [saveNote, isSaving] = useMutation(
-    async (context, fields: NoteFields) => {
-      await draftWriter.runFinalWrite(() =>
-        note
-          ? updateNote(context, note.id, fields)
-          : createNote(context, fields),
-      );
-      // An edit within the same day keeps the Timeline's filters and position.
-      if (!note || !isSameDay(note.at, fields.at))
-        revealNote(fields, clock.getTime());
-      showToast({ message: t('notes.saved') });
-      closeEditor();
-    },
+  const [saveNote, isSaving] = useNoteSave(note, draftWriter, closeEditor);
+  const saveAndStartNew = form.handleSubmit((fields) =>
+    saveNote(
+      fields,
+      StackActions.replace('NoteEditor', { memberIds: getFronterIds() }),
+    ),
   );
 
   const discardRestoredDraft = (): void => {
@@ -89,26 +77,21 @@ export const NoteForm = ({
     void draftWriter.flushWrite();
   };
 
-  const header = (
-    <>
-      <StackHeader title={title} exit="close">
-        <Button
-          label={t('common.save')}
-          size="small"
-          isBusy={isSaving}
-          onPress={form.handleSubmit(saveNote)}
-        />
-      </StackHeader>
-      <NoteFormStatus control={control} hasDraftError={hasDraftError} />
-    </>
-  );
   return (
-    <ScrollScreen header={header}>
+    <EditorScreen
+      title={title}
+      isSaving={isSaving}
+      onSave={form.handleSubmit((fields) => saveNote(fields))}
+      status={
+        <NoteFormStatus control={control} hasDraftError={hasDraftError} />
+      }
+    >
       {note?.isDemo && <DemoRecordNotice />}
       {restoredDraft && (
         <RestoredDraftNotice
           draft={restoredDraft}
           onDiscard={discardRestoredDraft}
+          onStartNew={saveAndStartNew}
         />
       )}
       <NoteTextFields
@@ -125,6 +108,6 @@ export const NoteForm = ({
           onPress={() => deleteNote(note.id)}
         />
       )}
-    </ScrollScreen>
+    </EditorScreen>
   );
 };

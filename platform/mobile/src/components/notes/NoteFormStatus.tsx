@@ -27,9 +27,14 @@ export const NoteFormStatus = ({
     <View className="gap-0.5 px-5 pb-2">
       {counter !== undefined && <Text variant="caption">{counter}</Text>}
       {excessCount > 0 && (
-        <FieldError
-          message={t('notes.editor.bodyTooLong', { count: excessCount })}
-        />
+        // Not a FieldError, which would be announced at every keystroke.
+        <Text
+          role="alert"
+          variant="caption"
+          className="font-medium text-destructive"
+        >
+          {t('notes.editor.bodyTooLong', { count: excessCount })}
+        </Text>
       )}
       {hasDraftError && <FieldError message={t('notes.draft.writeFailed')} />}
     </View>

@@ -4,13 +4,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '../../hooks';
 import { confirmAction } from '../../lib/dialogs';
-import { Notice } from '../ui';
+import { Button, Notice } from '../ui';
 
-type RestoredDraftNoticeProps = { draft: NoteDraft; onDiscard: () => void };
+type RestoredDraftNoticeProps = {
+  draft: NoteDraft;
+  onDiscard: () => void;
+  onStartNew: () => void;
+};
 
 export const RestoredDraftNotice = ({
   draft,
   onDiscard,
+  onStartNew,
 }: RestoredDraftNoticeProps): ReactElement => {
   const { t } = useTranslation();
   const { formatDayAndTime } = useDateFormatter();
@@ -31,13 +36,24 @@ export const RestoredDraftNotice = ({
   };
 
   return (
-    <Notice
-      icon={NotebookPen}
-      title={t('notes.draft.restored')}
-      message={t('notes.draft.lastEdited', {
-        time: formatDayAndTime(draft.updatedAt),
-      })}
-      action={{ label: t('notes.draft.discard'), onPress: confirmDiscard }}
-    />
+    <>
+      {' '}
+      <Notice
+        icon={NotebookPen}
+        title={t('notes.draft.restored')}
+        message={t('notes.draft.lastEdited', {
+          time: formatDayAndTime(draft.updatedAt),
+        })}
+        action={{ label: t('notes.draft.discard'), onPress: confirmDiscard }}
+      />
+      {draft.noteId === null && (
+        <Button
+          label={t('notes.draft.startNew')}
+          variant="outline"
+          size="small"
+          onPress={onStartNew}
+        />
+      )}
+    </>
   );
 };

@@ -1,3 +1,4 @@
+import type { NavigationAction } from '@react-navigation/native';
 import { deleteNoteDraft } from '@withal/core/notes';
 import { t } from 'i18next';
 import { useCoreContext, useDiscardGuard } from '../../hooks';
@@ -13,7 +14,7 @@ export const useDraftGuard = (
   noteId: string | null,
   hasChanges: boolean,
   draftWriter: DraftWriter,
-): (() => void) => {
+): ((action?: NavigationAction) => void) => {
   const context = useCoreContext();
 
   const keepDraft = async (): Promise<boolean> => {

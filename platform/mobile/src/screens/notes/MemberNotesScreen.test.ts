@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { createMemberFixture } from '../../../../../test/factories/members';
-import { createNoteFixture } from '../../../../../test/factories/notes';
-import { getTimeAtHour } from '../../../../../test/factories/sessions';
+import { createMemberFixture } from '@withal/test/factories/members';
+import { createNoteFixture } from '@withal/test/factories/notes';
+import { getTimeAtHour } from '@withal/test/factories/sessions';
 import {
   enterText,
   openTab,
   pressButton,
   renderApp,
-} from '../../../../../test/support/app';
-import { createDevice } from '../../../../../test/support/device';
-import { listRowTexts, swipeRow } from '../../../../../test/support/timeline';
+} from '@withal/test/support/app';
+import { createDevice } from '@withal/test/support/device';
+import { listRowTexts, swipeRow } from '@withal/test/support/timeline';
 
 /** Tags one note at each of the hours with Wren, and leaves one untagged. */
 const openMemberDetail = async (hours: number[]) => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { findNote, listNoteDrafts, saveNoteDraft } from '@withal/core/notes';
-import { createMemberFixture } from '../../../../../test/factories/members';
-import { createNoteFixture } from '../../../../../test/factories/notes';
+import { toggleFronting } from '@withal/core/sessions';
+import { createMemberFixture } from '@withal/test/factories/members';
+import { createNoteFixture } from '@withal/test/factories/notes';
 import {
   advanceTimers,
   enterText,
@@ -9,14 +10,11 @@ import {
   pressButton,
   relaunchApp,
   renderApp,
-} from '../../../../../test/support/app';
-import { openSystemScreen } from '../../../../../test/support/appState';
-import { createDevice } from '../../../../../test/support/device';
-import { failStatements } from '../../../../../test/support/sqlFaults';
-import {
-  openNewNote,
-  openTimeline,
-} from '../../../../../test/support/timeline';
+} from '@withal/test/support/app';
+import { openSystemScreen } from '@withal/test/support/appState';
+import { createDevice } from '@withal/test/support/device';
+import { failStatements } from '@withal/test/support/sqlFaults';
+import { openNewNote, openTimeline } from '@withal/test/support/timeline';
 
 const AUTOSAVE_DELAY_MS = 500;
 const DRAFT_INSERT = /insert into "noteDrafts"/;
@@ -290,5 +288,38 @@ describe('a restored draft', () => {
 
     expect(screen.queryByLabelText('Note')).toBeNull();
     expect(screen.getByText('This didn’t load')).toBeOnTheScreen();
+  });
+});
+
+describe('Save it and start a new note', () => {
+  const startNewNote = async () => {
+    const device = await createDevice();
+    await createDraftFixture(device, null, {
+      at: Date.parse('2027-01-05T09:00Z'),
+    });
+    await toggleFronting(
+      device,
+      (await createMemberFixture(device, { name: 'Bo' })).id,
+    );
+    await renderApp(device);
+    await pressButton('Add note');
+    await pressButton('Save it and start a new note');
+  };
+
+  it('opens an empty note tagged with the fronters', async () => {
+    await startNewNote();
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Remove Bo')).toBeOnTheScreen();
+  });
+
+  it('lists the saved draft without hiding newer entries', async () => {
+    await startNewNote();
+    await pressButton('Close');
+
+    await openTab('Timeline');
+
+    expect(screen.getByText('Half a thought')).toBeOnTheScreen();
+    expect(screen.getByText('Bo started fronting')).toBeOnTheScreen();
   });
 });

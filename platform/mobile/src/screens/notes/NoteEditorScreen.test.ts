@@ -3,25 +3,22 @@ import { HOUR_MS } from '@withal/common';
 import { archiveMember } from '@withal/core/members';
 import { deleteNote, findNote } from '@withal/core/notes';
 import { listTimelinePage } from '@withal/core/timeline';
-import { createMemberFixture } from '../../../../../test/factories/members';
-import { createNoteFixture } from '../../../../../test/factories/notes';
+import { createMemberFixture } from '@withal/test/factories/members';
+import { createNoteFixture } from '@withal/test/factories/notes';
 import {
   advanceTimers,
   enterText,
   pressButton,
   pressControl,
   renderApp,
-} from '../../../../../test/support/app';
-import { createDevice } from '../../../../../test/support/device';
+} from '@withal/test/support/app';
+import { createDevice } from '@withal/test/support/device';
 import {
   delayStatements,
   failStatements,
-} from '../../../../../test/support/sqlFaults';
-import {
-  openNewNote,
-  openTimeline,
-} from '../../../../../test/support/timeline';
-import { setTimeZone } from '../../../../../test/support/timeZone';
+} from '@withal/test/support/sqlFaults';
+import { openNewNote, openTimeline } from '@withal/test/support/timeline';
+import { setTimeZone } from '@withal/test/support/timeZone';
 
 const listNotes = async ({ database }) => {
   const { entries } = await listTimelinePage(database);
