@@ -5,7 +5,7 @@ import { createBackupFile } from '../factories/backupFile';
 import { createGroupFixture } from '../factories/groups';
 import { createMemberFixture } from '../factories/members';
 import { createNoteFixture } from '../factories/notes';
-import { enterText, pressButton } from '../support/app';
+import { enterText, pressButton, TAB_ROLE } from '../support/app';
 import { pressAndroidBack } from '../support/appState';
 import {
   chooseReplaceAll,
@@ -63,6 +63,6 @@ if (Platform.OS === 'android') {
 
     await pressAndroidBack();
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
   });
 }

@@ -1,6 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createElement } from 'react';
+import { Platform } from 'react-native';
 import { App } from '../../platform/mobile/src/App';
+
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const FRAME_MS = 17;
 // A query's result can mount a component that starts the next query.
@@ -40,7 +43,7 @@ export const pressControl = async (role: string, name: string | RegExp) => {
 export const pressButton = (name: string | RegExp) =>
   pressControl('button', name);
 
-export const openTab = (name: string) => pressControl('tab', name);
+export const openTab = (name: string) => pressControl(TAB_ROLE, name);
 
 /** Replaces the text of the input with this label. */
 export const enterText = async (label: string | RegExp, text: string) => {

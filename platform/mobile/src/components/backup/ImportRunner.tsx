@@ -1,19 +1,18 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { Backup, ImportPreview } from '@withal/core/backup';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportSource } from '../../stores/importStore';
 import { ScrollScreen } from '../layout';
-import { Button, Notice } from '../ui';
+import { Notice } from '../ui';
 import { ImportForm } from './ImportForm';
 import { ImportHeader } from './ImportHeader';
 import { ImportResultView } from './ImportResultView';
 import { ProgressView } from './ProgressView';
-import { StatusMessage } from './StatusMessage';
 import { useImportMutation } from './useImportMutation';
+import { WriteFailureView } from './WriteFailureView';
 
 type ImportRunnerProps = {
   source: ImportSource;
@@ -56,22 +55,11 @@ export const ImportRunner = ({
       );
     case 'failed':
       return (
-        <ScrollScreen
+        <WriteFailureView
           header={<ImportHeader />}
-          footer={
-            <Button
-              label={t('common.retry')}
-              onPress={() => runImport(state.mode)}
-            />
-          }
-        >
-          <StatusMessage
-            icon={CircleAlert}
-            tone="error"
-            title={t('backup.import.failedTitle')}
-            message={t('backup.writeFailed')}
-          />
-        </ScrollScreen>
+          title={t('backup.import.failedTitle')}
+          onRetry={() => runImport(state.mode)}
+        />
       );
     case 'imported':
       return (

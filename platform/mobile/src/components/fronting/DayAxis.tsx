@@ -2,18 +2,18 @@ import type { TimeRange } from '@withal/common';
 import { setHours } from 'date-fns/setHours';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDateFormatter } from '../../hooks';
+import { useDateFormatter, useLayoutMetrics } from '../../hooks';
 import { Text } from '../ui';
 import { getRangeFraction } from './getRangeFraction';
-
-const INNER_HOURS = [6, 12, 18];
 
 type DayAxisProps = { day: TimeRange };
 
 /** Positions labels by time, since a daylight-saving day has 23 or 25 hours. */
 export const DayAxis = ({ day }: DayAxisProps): ReactElement => {
   const { formatHour } = useDateFormatter();
-  const innerTimes = INNER_HOURS.map((hour) =>
+  const { isLargeText } = useLayoutMetrics();
+  const innerHours = isLargeText ? [12] : [6, 12, 18];
+  const innerTimes = innerHours.map((hour) =>
     setHours(day.startAt, hour).getTime(),
   );
   return (

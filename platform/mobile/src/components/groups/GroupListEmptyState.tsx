@@ -3,18 +3,16 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, EmptyState, IconCircle } from '../ui';
+import { Avatar, CircleCluster, EmptyState, IconCircle } from '../ui';
 
 export const GroupListEmptyState = (): ReactElement => {
   const { t } = useTranslation();
   const illustration = (
-    <View className="flex-row items-end">
-      <Avatar name="" emoji="🦊" color={PALETTE.coral} size={72} />
-      <View className="z-10 -mx-3 rounded-full bg-background p-1">
-        <IconCircle icon={UsersRound} color={PALETTE.sky} size={94} />
-      </View>
-      <Avatar name="" emoji="🐢" color={PALETTE.fern} size={72} />
-    </View>
+    <CircleCluster
+      left={<Avatar name="" emoji="🦊" color={PALETTE.coral} size={72} />}
+      center={<IconCircle icon={UsersRound} color={PALETTE.sky} size={94} />}
+      right={<Avatar name="" emoji="🐢" color={PALETTE.fern} size={72} />}
+    />
   );
   return (
     <View className="pt-14">

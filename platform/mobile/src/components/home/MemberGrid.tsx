@@ -5,7 +5,7 @@ import { searchMembers } from '@withal/core/members';
 import Moon from 'lucide-react-native/icons/moon';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useLayoutMetrics, type MemberIndex } from '../../hooks';
 import { ScreenList } from '../layout';
 import { NoMemberResults } from '../members/NoMemberResults';
@@ -29,6 +29,7 @@ export const MemberGrid = ({
   useScrollToTop(listRef);
 
   const [query, setQuery] = useState('');
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
   const isSearching = query.trim() !== '';
   const visibleMembers = useMemo(
     () =>
@@ -38,15 +39,23 @@ export const MemberGrid = ({
     [isSearching, members, query],
   );
 
+  const closeSearch = (): void => {
+    Keyboard.dismiss();
+    setIsSearchOpen(false);
+  };
+
   // A search hides the overview, so that its results are above the keyboard.
+  const hasOverview = !isSearchOpen && !isSearching;
   const header = (
     <View className="gap-3 pb-2">
-      {!isSearching && <HomeNotices />}
-      {!isSearching && <FrontingOverview membersById={membersById} />}
+      {hasOverview && <HomeNotices />}
+      {hasOverview && <FrontingOverview membersById={membersById} />}
       <SearchField
         label={t('members.search')}
         value={query}
         onChangeText={setQuery}
+        onFocus={() => setIsSearchOpen(true)}
+        onClear={isSearchOpen ? closeSearch : undefined}
       />
     </View>
   );

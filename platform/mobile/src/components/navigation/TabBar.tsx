@@ -6,7 +6,7 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { cn } from '../../lib/cn';
 import { useTabBarStore } from '../../stores/tabBarStore';
 import { Icon, Text } from '../ui';
@@ -18,6 +18,9 @@ const TAB_ICONS = {
   Timeline: NotebookText,
   Insights: ChartNoAxesColumn,
 };
+
+// VoiceOver has no trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export const TabBar = ({
   state,
@@ -49,7 +52,7 @@ export const TabBar = ({
         return (
           <Pressable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={selectTab}
             className="flex-1 items-center gap-0.5 pt-2 active:opacity-60"

@@ -7,6 +7,7 @@ import {
   pressButton,
   relaunchApp,
   renderApp,
+  TAB_ROLE,
 } from '@withal/test/support/app';
 import { openSystemScreen } from '@withal/test/support/appState';
 import { createDevice } from '@withal/test/support/device';
@@ -111,7 +112,7 @@ describe('an unlock after a cold start', () => {
 
     await relaunchAndUnlock(device);
 
-    expect(screen.getByRole('tab', { name: 'Timeline' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Timeline' })).toBeSelected();
   });
 
   it('restores a member’s detail', async () => {
@@ -130,7 +131,7 @@ describe('an unlock after a cold start', () => {
 
     await pressButton('Back');
 
-    expect(screen.getByRole('tab', { name: 'Members' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Members' })).toBeSelected();
   });
 
   it('restores Settings in place of a screen that needs re-authentication', async () => {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '@withal/common';
 import { archiveMember } from '@withal/core/members';
-import { createMemberFixture } from '../../../../../test/factories/members';
-import { pressButton, renderApp } from '../../../../../test/support/app';
-import { createDevice } from '../../../../../test/support/device';
+import { createMemberFixture } from '@withal/test/factories/members';
+import { pressButton, renderApp } from '@withal/test/support/app';
+import { createDevice } from '@withal/test/support/device';
 
 const renderHomeAfterArchiving = async (
   names: string[],

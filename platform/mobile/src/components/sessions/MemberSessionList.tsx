@@ -2,14 +2,17 @@ import type { Member, Session } from '@withal/common';
 import { listMemberSessions } from '@withal/core/sessions';
 import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCoreContext, usePagedQuery, type PageRequest } from '../../hooks';
-import { invalidateQueries } from '../../stores/revisionStore';
 import { ScreenList } from '../layout';
-import { CardListItem, Notice, QueryFallback, SectionHeading } from '../ui';
+import {
+  CardListItem,
+  QueryFallback,
+  RetryNotice,
+  SectionHeading,
+} from '../ui';
 import { MemberSessionsHeader } from './MemberSessionsHeader';
 import { NoSessions } from './NoSessions';
 import { SessionRow } from './SessionRow';
@@ -47,12 +50,7 @@ export const MemberSessionList = ({
 
   const errorNotice = (
     <View className="pt-3">
-      <Notice
-        icon={CircleAlert}
-        tone="error"
-        message={t('sessions.history.loadFailed')}
-        action={{ label: t('common.retry'), onPress: invalidateQueries }}
-      />
+      <RetryNotice message={t('sessions.history.loadFailed')} />
     </View>
   );
   return (

@@ -6,7 +6,6 @@ import {
 } from '@withal/core/sessions';
 import { t } from 'i18next';
 import { useState } from 'react';
-import { announceMessage } from '../../lib/announceMessage';
 import {
   showSaveFailure,
   useDateFormatter,
@@ -50,7 +49,6 @@ export const useSessionSave = ({
     // With large text the field can be outside the viewport.
     if (isLargeText)
       showToast({ message: t('sessions.errors.notSaved'), isError: true });
-    announceMessage(fieldError.message);
   };
 
   const handleError = (error: unknown): void => {

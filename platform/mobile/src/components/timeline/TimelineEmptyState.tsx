@@ -14,7 +14,7 @@ import { useLayoutMetrics } from '../../hooks';
 import { cn } from '../../lib/cn';
 import { getFronterIds } from '../../stores/fronterStore';
 import { clearTimelineFilters } from '../../stores/timelineStore';
-import { Button, EmptyState, IconCircle } from '../ui';
+import { Button, CircleCluster, EmptyState, IconCircle } from '../ui';
 
 const CAUSE_ICONS = { search: Search, filters: ListFilter, date: CalendarDays };
 
@@ -55,12 +55,14 @@ export const TimelineEmptyState = ({
     );
 
   const illustration = (
-    <View className={cn('flex-row items-end', !isCompact && 'pt-24')}>
-      <IconCircle icon={Sun} color={PALETTE.amber} size={64} />
-      <View className="z-10 -mx-3 rounded-full bg-background p-1">
-        <IconCircle icon={NotebookPen} color={PALETTE.teal} size={84} />
-      </View>
-      <IconCircle icon={Moon} color={PALETTE.indigo} size={64} />
+    <View className={cn(!isCompact && 'pt-24')}>
+      <CircleCluster
+        left={<IconCircle icon={Sun} color={PALETTE.amber} size={64} />}
+        center={
+          <IconCircle icon={NotebookPen} color={PALETTE.teal} size={84} />
+        }
+        right={<IconCircle icon={Moon} color={PALETTE.indigo} size={64} />}
+      />
     </View>
   );
   return (

@@ -24,10 +24,9 @@ import {
   type PageRequest,
 } from '../../hooks';
 import { ScreenList } from '../layout';
-import { QueryFallback, Text } from '../ui';
+import { QueryFallback, RetryNotice, Text } from '../ui';
 import { DayHeading } from './DayHeading';
 import { EntryRow } from './EntryRow';
-import { LoadFailureNotice } from './LoadFailureNotice';
 import { buildTimelineRows, getRowKey, type TimelineRow } from './timelineRows';
 
 type TimelineListProps = {
@@ -90,7 +89,11 @@ export const TimelineList = ({
   );
   return (
     <>
-      {hasError && <LoadFailureNotice />}
+      {hasError && (
+        <View className="px-5 py-2">
+          <RetryNotice message={t('timeline.pageFailed')} />
+        </View>
+      )}
       <ScreenList
         ref={listRef}
         data={rows}

@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from './Text';
 
 type FieldErrorProps = { message: string };
 
-export const FieldError = ({ message }: FieldErrorProps): ReactElement => (
-  <Text
-    role="alert"
-    aria-live="polite"
-    variant="caption"
-    className="shrink font-medium text-destructive"
-  >
-    {message}
-  </Text>
-);
+export const FieldError = ({ message }: FieldErrorProps): ReactElement => {
+  useAnnouncement(message);
+  return (
+    <Text
+      role="alert"
+
+      variant="caption"
+      className="shrink font-medium text-destructive"
+    >
+      {message}
+    </Text>
+  );
+};

@@ -13,10 +13,13 @@ type SearchFieldProps = {
   onChangeText: (text: string) => void;
   autoFocus?: boolean;
   onFocus?: () => void;
+  /** While set, the clear button is always visible and also calls this. */
+  onClear?: () => void;
 };
 
 export const SearchField = ({
   label,
+  onClear,
   ...inputProps
 }: SearchFieldProps): ReactElement => {
   const { t } = useTranslation();
@@ -34,11 +37,14 @@ export const SearchField = ({
         className="min-h-[46px] flex-1 px-2 py-2"
         {...inputProps}
       />
-      {inputProps.value !== '' && (
+      {(inputProps.value !== '' || onClear) && (
         <Pressable
           role="button"
           aria-label={t('common.clearSearch')}
-          onPress={() => inputProps.onChangeText('')}
+          onPress={() => {
+            inputProps.onChangeText('');
+            onClear?.();
+          }}
           className="size-11 items-center justify-center active:opacity-60"
         >
           <Icon icon={X} size={18} token="muted-foreground" />

@@ -26,6 +26,8 @@ export const ToastMessage = ({
         {onUndo && (
           <Pressable
             role="button"
+            // Otherwise the toast's swipe gesture cancels a tap that moves 3 points.
+            cancelable={false}
             onPress={() => {
               hideToast();
               onUndo();

@@ -1,5 +1,4 @@
 import { usePreventRemove } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +6,10 @@ import { ExportButtons } from '../../components/backup/ExportButtons';
 import { ExportOverview } from '../../components/backup/ExportOverview';
 import { ExportResultView } from '../../components/backup/ExportResultView';
 import { ProgressView } from '../../components/backup/ProgressView';
-import { StatusMessage } from '../../components/backup/StatusMessage';
 import { useBackupExport } from '../../components/backup/useBackupExport';
+import { WriteFailureView } from '../../components/backup/WriteFailureView';
 import { DemoDataOption } from '../../components/demo/DemoDataOption';
 import { ScrollScreen, StackHeader } from '../../components/layout';
-import { Button } from '../../components/ui';
 
 export const ExportBackupScreen = (): ReactElement => {
   const { t } = useTranslation();
@@ -48,23 +46,11 @@ export const ExportBackupScreen = (): ReactElement => {
       );
     case 'failed':
       return (
-        <ScrollScreen
-          key={state.status}
+        <WriteFailureView
           header={header}
-          footer={
-            <Button
-              label={t('common.retry')}
-              onPress={() => runExport(state.destination)}
-            />
-          }
-        >
-          <StatusMessage
-            icon={CircleAlert}
-            tone="error"
-            title={t('backup.export.failedTitle')}
-            message={t('backup.writeFailed')}
-          />
-        </ScrollScreen>
+          title={t('backup.export.failedTitle')}
+          onRetry={() => runExport(state.destination)}
+        />
       );
     case 'exported':
       return (

@@ -1,3 +1,4 @@
+import { sortByName } from '@withal/common';
 import { searchMembers } from '@withal/core/members';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -30,15 +31,21 @@ export const MemberPickerScreen = ({
   const [selectedIds, setSelectedIds] = useState(params.selectedIds);
   const isMultiple = params.mode === 'multiple';
 
-  // The initial selection comes first. Rows do not move while the user picks.
+  // The initial selection comes first, archived members included, so that they
+  // can be deselected. Rows do not move while the user picks.
   const members = useMemo(() => {
-    const candidates = searchMembers(memberIndex?.members ?? [], query).filter(
-      ({ id }) => !params.excludedIds?.includes(id),
+    if (!memberIndex) return [];
+    const { selectedIds: initialIds, excludedIds = [] } = params;
+    const initialMembers = initialIds.flatMap(
+      (id) => memberIndex.membersById.get(id) ?? [],
     );
-    return [
-      ...candidates.filter(({ id }) => params.selectedIds.includes(id)),
-      ...candidates.filter(({ id }) => !params.selectedIds.includes(id)),
-    ];
+    const otherMembers = memberIndex.members.filter(
+      ({ id }) => !initialIds.includes(id) && !excludedIds.includes(id),
+    );
+    return searchMembers(
+      [...sortByName(initialMembers), ...otherMembers],
+      query,
+    );
   }, [memberIndex, params, query]);
 
   const confirmSelection = (memberIds: string[]): void => {

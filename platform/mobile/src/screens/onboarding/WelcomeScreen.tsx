@@ -19,10 +19,12 @@ export const WelcomeScreen = (): ReactElement => {
     <>
       <Button
         label={t('onboarding.startFresh')}
+        isDisabled={isLoadingDemo}
         onPress={() => navigation.navigate('ProfileSetup')}
       />
       <Button
         label={t('onboarding.importBackup')}
+        isDisabled={isLoadingDemo}
         variant="outline"
         onPress={startImport}
       />
@@ -34,6 +36,7 @@ export const WelcomeScreen = (): ReactElement => {
       />
       <Button
         label={t('onboarding.restoreFromCloud')}
+        isDisabled={isLoadingDemo}
         variant="ghost"
         size="small"
         className="-mb-2 -mt-1"
@@ -50,6 +53,9 @@ export const WelcomeScreen = (): ReactElement => {
         </Text>
         <Text className="text-center text-muted-foreground">
           {t('onboarding.tagline')}
+        </Text>
+        <Text variant="caption" className="text-center">
+          {t('onboarding.phoneBackupHint')}
         </Text>
       </View>
       <SafetyNotice />

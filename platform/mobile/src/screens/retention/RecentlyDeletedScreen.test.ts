@@ -4,18 +4,18 @@ import { archiveGroup, findGroup } from '@withal/core/groups';
 import { archiveMember, findMember } from '@withal/core/members';
 import { deleteNote, findNote } from '@withal/core/notes';
 import { deleteSession, findSession } from '@withal/core/sessions';
-import { createGroupFixture } from '../../../../../test/factories/groups';
-import { createMemberFixture } from '../../../../../test/factories/members';
-import { createNoteFixture } from '../../../../../test/factories/notes';
-import { createSessionFixture } from '../../../../../test/factories/sessions';
+import { createGroupFixture } from '@withal/test/factories/groups';
+import { createMemberFixture } from '@withal/test/factories/members';
+import { createNoteFixture } from '@withal/test/factories/notes';
+import { createSessionFixture } from '@withal/test/factories/sessions';
 import {
   advanceTimers,
   pressButton,
   renderApp,
-} from '../../../../../test/support/app';
-import { createDevice } from '../../../../../test/support/device';
-import { openRecentlyDeleted } from '../../../../../test/support/sessionScreens';
-import { failStatements } from '../../../../../test/support/sqlFaults';
+} from '@withal/test/support/app';
+import { createDevice } from '@withal/test/support/device';
+import { openRecentlyDeleted } from '@withal/test/support/sessionScreens';
+import { failStatements } from '@withal/test/support/sqlFaults';
 
 let device;
 

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createMemberFixture } from '../../../../../test/factories/members';
+import { createMemberFixture } from '@withal/test/factories/members';
 import {
   createSessionFixture,
   getHourInterval,
-} from '../../../../../test/factories/sessions';
-import { advanceTimers, pressButton } from '../../../../../test/support/app';
-import { createDevice } from '../../../../../test/support/device';
-import { renderMemberDetail } from '../../../../../test/support/sessionScreens';
-import { failStatements } from '../../../../../test/support/sqlFaults';
+} from '@withal/test/factories/sessions';
+import { advanceTimers, pressButton } from '@withal/test/support/app';
+import { createDevice } from '@withal/test/support/device';
+import { renderMemberDetail } from '@withal/test/support/sessionScreens';
+import { failStatements } from '@withal/test/support/sqlFaults';
 
 const SESSION_TIMES = '9:00 AM – 11:00 AM';
 // The height that the test setup gives every list row.

@@ -4,26 +4,26 @@ import { findSession, listMemberSessions } from '@withal/core/sessions';
 import {
   createDemoMemberFixture,
   createMemberFixture,
-} from '../../../../../test/factories/members';
+} from '@withal/test/factories/members';
 import {
   createSessionFixture,
   getHourInterval,
   getTimeAtHour,
-} from '../../../../../test/factories/sessions';
+} from '@withal/test/factories/sessions';
 import {
   advanceTimers,
   openTab,
   pressButton,
   pressControl,
   renderApp,
-} from '../../../../../test/support/app';
-import { createDevice } from '../../../../../test/support/device';
-import { renderMemberDetail } from '../../../../../test/support/sessionScreens';
+} from '@withal/test/support/app';
+import { createDevice } from '@withal/test/support/device';
+import { renderMemberDetail } from '@withal/test/support/sessionScreens';
 import {
   delayStatements,
   failStatements,
-} from '../../../../../test/support/sqlFaults';
-import { setTimeZone } from '../../../../../test/support/timeZone';
+} from '@withal/test/support/sqlFaults';
+import { setTimeZone } from '@withal/test/support/timeZone';
 
 let device;
 let memberId: string;

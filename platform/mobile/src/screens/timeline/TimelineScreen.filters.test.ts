@@ -1,22 +1,19 @@
 import { screen } from '@testing-library/react-native';
-import { createMemberFixture } from '../../../../../test/factories/members';
-import { createNoteFixture } from '../../../../../test/factories/notes';
+import { createMemberFixture } from '@withal/test/factories/members';
+import { createNoteFixture } from '@withal/test/factories/notes';
 import {
   createSessionFixture,
   getHourInterval,
   getTimeAtHour,
-} from '../../../../../test/factories/sessions';
+} from '@withal/test/factories/sessions';
 import {
   advanceTimers,
   enterText,
   pressButton,
   pressControl,
-} from '../../../../../test/support/app';
-import { createDevice } from '../../../../../test/support/device';
-import {
-  listRowTexts,
-  openTimeline,
-} from '../../../../../test/support/timeline';
+} from '@withal/test/support/app';
+import { createDevice } from '@withal/test/support/device';
+import { listRowTexts, openTimeline } from '@withal/test/support/timeline';
 
 const SEARCH_DELAY_MS = 250;
 

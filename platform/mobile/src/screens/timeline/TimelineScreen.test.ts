@@ -2,27 +2,27 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@withal/common';
 import { archiveMember } from '@withal/core/members';
 import { listOpenSessions, toggleFronting } from '@withal/core/sessions';
-import { createMemberFixture } from '../../../../../test/factories/members';
-import { createNoteFixture } from '../../../../../test/factories/notes';
+import { createMemberFixture } from '@withal/test/factories/members';
+import { createNoteFixture } from '@withal/test/factories/notes';
 import {
   createSessionFixture,
   getHourInterval,
   getTimeAtHour,
-} from '../../../../../test/factories/sessions';
+} from '@withal/test/factories/sessions';
 import {
   advanceTimers,
   openTab,
   pressButton,
   pressControl,
   renderApp,
-} from '../../../../../test/support/app';
-import { createDevice } from '../../../../../test/support/device';
-import { failStatements } from '../../../../../test/support/sqlFaults';
+} from '@withal/test/support/app';
+import { createDevice } from '@withal/test/support/device';
+import { failStatements } from '@withal/test/support/sqlFaults';
 import {
   listRowTexts,
   openTimeline,
   swipeRow,
-} from '../../../../../test/support/timeline';
+} from '@withal/test/support/timeline';
 
 const PAGE_QUERY = /kindRank/;
 
@@ -151,7 +151,7 @@ describe('a session open from 23:00, at 01:30', () => {
     expect(listRowTexts(/^(Today|Yesterday|11:00 PM)$/)).toEqual([
       'Today',
       'Yesterday',
-      '11:00 PM',
+      '11:00\u00a0PM',
     ]);
   });
 });
