@@ -16,7 +16,10 @@ export const createFileStore = (containerDirectory: string): FileStore => ({
       return { name, path, size: fs.statSync(path).size };
     });
   },
-  readFile: async (path) => new Uint8Array(fs.readFileSync(path)),
+  readFile: async (path) => {
+    const { buffer, byteOffset, byteLength } = fs.readFileSync(path);
+    return new Uint8Array(buffer, byteOffset, byteLength);
+  },
   writeFile: async (path, bytes) => fs.writeFileSync(path, bytes),
   appendFile: async (path, bytes) => fs.appendFileSync(path, bytes),
   moveFile: async (sourcePath, destinationPath) => {

@@ -10,7 +10,7 @@ import { getPreviewSetting, type PreviewSetting } from '../previewSettings';
 
 declare const initSqlJs: () => Promise<SqlJsStatic>;
 
-const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete'];
+const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'cache_size'];
 const WRITE_STATEMENT = /^\s*(insert|update|delete|create|alter|drop)\b/i;
 
 const matchesSetting = (sql: string, setting: PreviewSetting): boolean => {

@@ -1,4 +1,4 @@
-export type { Backup, RecordCounts } from './backup';
+export { getTotalRecordCount, type Backup, type RecordCounts } from './backup';
 export * from './export/exportBackup';
 export * from './export/exportBackupBytes';
 export * from './import/importBackup';

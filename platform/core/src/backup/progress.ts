@@ -15,15 +15,21 @@ export const createStepListener =
   (fraction) =>
     onProgress?.((stepIndex + fraction) / stepCount);
 
-/** Each call also yields to the event loop, so that the screen can render. */
+// A timer can cost a whole frame on a phone, so not every call sets one.
+const YIELD_INTERVAL_MS = 50;
+
+/** The counter also yields to the event loop, so that the screen can render. */
 export const createProgressCounter = (
   totalCount: number,
   onProgress: ProgressListener | undefined,
 ): AdvanceProgress => {
   let completedCount = 0;
+  let lastYieldTime = -Infinity;
   return async (itemCount) => {
     completedCount += itemCount;
     onProgress?.(completedCount / totalCount);
+    if (performance.now() - lastYieldTime < YIELD_INTERVAL_MS) return;
     await new Promise<void>((resolve) => setTimeout(resolve, 0));
+    lastYieldTime = performance.now();
   };
 };

@@ -1,4 +1,4 @@
-import { getTotalRecordCount, type Backup } from '../backup/backup';
+import { getTotalRecordCount, type Backup } from '../backup';
 import type { Database } from '../database';
 import type { CoreContext, TransferOptions } from '../services';
 import { downloadCloudBackup, type CloudDownload } from './download';

@@ -37,6 +37,8 @@ const createDriver = (executor: SqlExecutor): Driver => {
       await executor.open();
       await executeStatement('PRAGMA foreign_keys = ON');
       await executeStatement('PRAGMA secure_delete = ON');
+      // 16 MiB. With the default of 2 MiB, a large import rereads its indexes.
+      await executeStatement('PRAGMA cache_size = -16384');
     },
     acquireConnection: async () => {
       await mutex.acquire();

@@ -8,6 +8,7 @@ import type {
 } from '@withal/common/backup';
 import {
   getPurgeAt,
+  insertRows,
   splitIntoBatches,
   toSqlBoolean,
   type Tables,
@@ -20,7 +21,7 @@ import { listOpenSessions } from '../../sessions';
 import { getTotalRecordCount, type BackupRecords } from '../backup';
 import { getIds } from '../links';
 import { createProgressCounter, type ProgressOptions } from '../progress';
-import { insertRows, upsertBatch } from './bulkWrites';
+import { upsertBatch } from './upsertBatch';
 
 type ImportScope = {
   context: CoreContext;

@@ -1,20 +1,5 @@
 import type { RecordType } from '@withal/common/backup';
-import {
-  splitIntoBatches,
-  sql,
-  type Tables,
-  type Transaction,
-} from '../../database';
-
-export const insertRows = async <Table extends keyof Tables>(
-  transaction: Transaction,
-  table: Table,
-  rows: Tables[Table][],
-): Promise<void> => {
-  for (const batch of splitIntoBatches(rows)) {
-    await transaction.insertInto<keyof Tables>(table).values(batch).execute();
-  }
-};
+import { sql, type Tables, type Transaction } from '../../database';
 
 /** INSERT OR REPLACE is not an option: it would cascade deletes to child rows. */
 export const upsertBatch = async <Table extends RecordType>(
