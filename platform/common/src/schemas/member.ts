@@ -30,3 +30,17 @@ export const memberSchema = memberInputSchema.extend({
 
 export type MemberInput = z.input<typeof memberInputSchema>;
 export type Member = z.infer<typeof memberSchema>;
+
+/** The fields that lists, pickers and charts show. */
+export type MemberOverview = Pick<
+  Member,
+  | 'id'
+  | 'name'
+  | 'pronouns'
+  | 'role'
+  | 'color'
+  | 'emoji'
+  | 'avatarPath'
+  | 'isDormant'
+  | 'archivedAt'
+>;

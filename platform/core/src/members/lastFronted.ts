@@ -1,4 +1,4 @@
-import { sortByName, type Member } from '@withal/common';
+import { sortByName, type MemberOverview } from '@withal/common';
 import { sql, type Database, type SqlBoolean } from '../database';
 
 export type LastFronted = {
@@ -39,10 +39,10 @@ export const getLastFrontedByMemberId = async (
 
 /** Sorts current fronters first and members without sessions last; ties by name. */
 export const sortByLastFronted = (
-  members: readonly Member[],
+  members: readonly MemberOverview[],
   lastFrontedByMemberId: Map<string, LastFronted>,
-): Member[] => {
-  const getSortTime = (member: Member): number => {
+): MemberOverview[] => {
+  const getSortTime = (member: MemberOverview): number => {
     const lastFronted = lastFrontedByMemberId.get(member.id);
     if (lastFronted?.isFronting) return Number.MAX_SAFE_INTEGER;
     return lastFronted?.lastEndAt ?? Number.MIN_SAFE_INTEGER;

@@ -1,7 +1,10 @@
-import { normalizeSearchText, type Member } from '@withal/common';
+import { normalizeSearchText, type MemberOverview } from '@withal/common';
 
 /** Matches name, pronouns and role, ignoring case and accents. */
-export const searchMembers = (members: Member[], query: string): Member[] => {
+export const searchMembers = (
+  members: MemberOverview[],
+  query: string,
+): MemberOverview[] => {
   const normalizedQuery = normalizeSearchText(query.trim());
   if (normalizedQuery === '') return members;
   return members.filter(({ name, pronouns, role }) =>

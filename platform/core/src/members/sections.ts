@@ -1,26 +1,29 @@
-import { sortByName, type Member } from '@withal/common';
+import { sortByName, type MemberOverview } from '@withal/common';
 import { sortByLastFronted, type LastFronted } from './lastFronted';
 import { searchMembers } from './search';
 
 export type MemberSortOrder = 'name' | 'lastFronted';
 
-export type MemberSections = { active: Member[]; dormant: Member[] };
+export type MemberSections = {
+  active: MemberOverview[];
+  dormant: MemberOverview[];
+};
 
 type MemberSectionOptions = {
   query: string;
-  /** Null matches every member. */
-  groupId: string | null;
+  /** The members of the selected group. Null matches every member. */
+  memberIds: string[] | null;
   sortOrder: MemberSortOrder;
 };
 
 /** Filters and sorts members, and partitions them by isDormant. */
 export const buildMemberSections = (
-  members: Member[],
+  members: MemberOverview[],
   lastFrontedByMemberId: Map<string, LastFronted>,
-  { query, groupId, sortOrder }: MemberSectionOptions,
+  { query, memberIds, sortOrder }: MemberSectionOptions,
 ): MemberSections => {
   const matches = searchMembers(members, query).filter(
-    ({ groupIds }) => groupId === null || groupIds.includes(groupId),
+    ({ id }) => memberIds === null || memberIds.includes(id),
   );
   const sortedMatches =
     sortOrder === 'name'

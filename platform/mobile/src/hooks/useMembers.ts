@@ -1,17 +1,17 @@
-import { sortByName, type Member } from '@withal/common';
-import { listMembers } from '@withal/core/members';
+import { sortByName, type MemberOverview } from '@withal/common';
+import { listMemberOverviews } from '@withal/core/members';
 import { useMemo } from 'react';
 import { useDatabaseQuery, type QueryResult } from './useQuery';
 
 export type MemberIndex = {
   /** Members that are not archived, dormant ones included, by name. */
-  members: Member[];
+  members: MemberOverview[];
   /** Every member, archived ones included. */
-  membersById: Map<string, Member>;
+  membersById: Map<string, MemberOverview>;
 };
 
 export const useMembers = (): QueryResult<MemberIndex> => {
-  const { data: allMembers, hasError } = useDatabaseQuery(listMembers);
+  const { data: allMembers, hasError } = useDatabaseQuery(listMemberOverviews);
   const data = useMemo(
     () =>
       allMembers && {

@@ -37,6 +37,7 @@ export const INITIAL_SCHEMA: Migration = [
     updatedAt INTEGER NOT NULL,
     CHECK ((archivedAt IS NULL) = (purgeAt IS NULL))
   ) STRICT`,
+  `CREATE INDEX membersByPurge ON members (purgeAt) WHERE purgeAt IS NOT NULL`,
 
   `CREATE TABLE groups (
     id TEXT PRIMARY KEY,

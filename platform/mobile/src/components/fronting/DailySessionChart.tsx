@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Member } from '@withal/common';
+import { MINUTE_MS, type MemberOverview } from '@withal/common';
 import {
   clipSessions,
   listSessionsInRange,
@@ -19,7 +19,7 @@ const MAX_LANE_COUNT = 4;
 
 const describeSegments = (
   segments: SessionSegment[],
-  membersById: Map<string, Member>,
+  membersById: Map<string, MemberOverview>,
 ): string => {
   if (segments.length === 0) return t('fronting.dayChart.empty');
   const durationsByMemberId = new Map<string, number>();
@@ -39,7 +39,7 @@ const describeSegments = (
 type DailySessionChartProps = {
   /** Local midnight, in epoch milliseconds. */
   dayStart: number;
-  membersById: Map<string, Member>;
+  membersById: Map<string, MemberOverview>;
 };
 
 /** The day strip. Its height does not depend on the number of lanes. */

@@ -1,4 +1,4 @@
-import { PALETTE, type Member, type TimeRange } from '@withal/common';
+import { PALETTE, type MemberOverview, type TimeRange } from '@withal/common';
 import type { SessionSegment } from '@withal/core/sessions';
 import { Fragment, type ReactElement } from 'react';
 import Svg, { Rect } from 'react-native-svg';
@@ -14,7 +14,7 @@ const MIN_SEGMENT_PERCENT = 1.2;
 type SessionLanesProps = {
   day: TimeRange;
   lanes: SessionSegment[][];
-  membersById: Map<string, Member>;
+  membersById: Map<string, MemberOverview>;
 };
 
 export const SessionLanes = ({

@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import {
   switchFronters,
   toggleFronting,
@@ -26,17 +26,19 @@ const useChangeFeedback = (): ((
 };
 
 /** Returns a function that starts or ends a member's session, and offers Undo. */
-export const useFrontingToggle = (): ((member: Member) => void) => {
+export const useFrontingToggle = (): ((member: MemberOverview) => void) => {
   const showFeedback = useChangeFeedback();
-  const [toggleMember] = useMutation(async (context, { id, name }: Member) => {
-    const change = await toggleFronting(context, id);
-    showFeedback(
-      change,
-      t(change.starts.length > 0 ? 'fronting.started' : 'fronting.ended', {
-        name,
-      }),
-    );
-  });
+  const [toggleMember] = useMutation(
+    async (context, { id, name }: MemberOverview) => {
+      const change = await toggleFronting(context, id);
+      showFeedback(
+        change,
+        t(change.starts.length > 0 ? 'fronting.started' : 'fronting.ended', {
+          name,
+        }),
+      );
+    },
+  );
   return toggleMember;
 };
 

@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +7,7 @@ import { Text } from '../ui';
 
 const MAX_AVATAR_COUNT = 5;
 
-type AvatarStackProps = { members: Member[] };
+type AvatarStackProps = { members: MemberOverview[] };
 
 export const AvatarStack = ({ members }: AvatarStackProps): ReactElement => {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { AvatarStack } from './AvatarStack';
 type GroupCardProps = {
   name: string;
   color: string;
-  members: Member[];
+  members: MemberOverview[];
   trailing?: ReactNode;
 };
 

@@ -3,7 +3,7 @@ import {
   groupInputSchema,
   MAX_LENGTH,
   type GroupInput,
-  type Member,
+  type MemberOverview,
 } from '@withal/common';
 import {
   createGroup,
@@ -27,7 +27,7 @@ type GroupFormProps = {
   /** Undefined for a new group. */
   group: GroupWithMembers | undefined;
   /** Every member who is not archived. */
-  members: Member[];
+  members: MemberOverview[];
   defaultColor: string;
 };
 

@@ -1,6 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import type { Group, Member } from '@withal/common';
+import type { Member } from '@withal/common';
+import type { GroupWithMembers } from '@withal/core/groups';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, type ReactElement } from 'react';
@@ -10,7 +11,7 @@ import { Icon, PressableScale } from '../ui';
 import { GroupCard } from './GroupCard';
 import { GroupListEmptyState } from './GroupListEmptyState';
 
-type GroupListProps = { groups: Group[]; members: Member[] };
+type GroupListProps = { groups: GroupWithMembers[]; members: Member[] };
 
 export const GroupList = ({
   groups,
@@ -27,7 +28,7 @@ export const GroupList = ({
         data={groups}
         keyExtractor={({ id }) => id}
         ListEmptyComponent={GroupListEmptyState}
-        renderItem={({ item: { id, name, color } }) => (
+        renderItem={({ item: { id, name, color, memberIds } }) => (
           <PressableScale
             onPress={() => navigation.navigate('GroupEditor', { groupId: id })}
             className="pb-3"
@@ -35,7 +36,9 @@ export const GroupList = ({
             <GroupCard
               name={name}
               color={color}
-              members={members.filter(({ groupIds }) => groupIds.includes(id))}
+              members={members.filter((member) =>
+                memberIds.includes(member.id),
+              )}
               trailing={
                 <Icon icon={ChevronRight} size={18} token="muted-foreground" />
               }

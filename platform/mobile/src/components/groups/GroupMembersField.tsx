@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { Chip, Text } from '../ui';
 const MAX_CHIP_COUNT = 12;
 
 type GroupMembersFieldProps = {
-  selectedMembers: Member[];
+  selectedMembers: MemberOverview[];
   onChange: (memberIds: string[]) => void;
 };
 

@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { useLayoutMetrics } from '../../hooks';
@@ -25,7 +25,7 @@ const splitIntoColumns = (fronters: Fronter[]): Fronter[][] =>
     fronters.slice(index * ROW_COUNT, (index + 1) * ROW_COUNT),
   );
 
-type FronterAreaProps = { membersById: Map<string, Member> };
+type FronterAreaProps = { membersById: Map<string, MemberOverview> };
 
 /** Has one height for any number of fronters, so the grid below never moves. */
 export const FronterArea = ({

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Member, Session } from '@withal/common';
+import type { MemberOverview, Session } from '@withal/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -12,7 +12,7 @@ import { FrontingDuration } from './FrontingDuration';
 
 const AVATAR_SIZES = { narrow: 48, regular: 54, tall: 88 };
 
-export type Fronter = { member: Member; session: Session };
+export type Fronter = { member: MemberOverview; session: Session };
 
 type FronterChipProps = {
   fronter: Fronter;

@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { DailySessionChart, useFronterSwitch } from '../fronting';
 import { Chip, Text } from '../ui';
 import { FronterArea } from './FronterArea';
 
-type FrontingOverviewProps = { membersById: Map<string, Member> };
+type FrontingOverviewProps = { membersById: Map<string, MemberOverview> };
 
 export const FrontingOverview = ({
   membersById,

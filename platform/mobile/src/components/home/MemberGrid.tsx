@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import { searchMembers } from '@withal/core/members';
 import Moon from 'lucide-react-native/icons/moon';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
@@ -14,7 +14,7 @@ import { FrontingOverview } from './FrontingOverview';
 import { HomeNotices } from './HomeNotices';
 import { MemberTile } from './MemberTile';
 
-const renderTile: ListRenderItem<Member> = ({ item }) => (
+const renderTile: ListRenderItem<MemberOverview> = ({ item }) => (
   <MemberTile member={item} />
 );
 
@@ -25,7 +25,7 @@ export const MemberGrid = ({
 }: MemberGridProps): ReactElement => {
   const { t } = useTranslation();
   const { isCompact } = useLayoutMetrics();
-  const listRef = useRef<FlashListRef<Member>>(null);
+  const listRef = useRef<FlashListRef<MemberOverview>>(null);
   useScrollToTop(listRef);
 
   const [query, setQuery] = useState('');

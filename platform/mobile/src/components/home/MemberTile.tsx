@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { useFrontingToggle } from '../fronting';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { Icon, PressableScale, Text } from '../ui';
 
-type MemberTileProps = { member: Member };
+type MemberTileProps = { member: MemberOverview };
 
 export const MemberTile = ({ member }: MemberTileProps): ReactElement => {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import type { Insights } from '@withal/core/insights';
 import { t } from 'i18next';
 import { formatTotalDuration } from '../../lib/quantities';
@@ -6,7 +6,7 @@ import { formatTotalDuration } from '../../lib/quantities';
 export type MemberEntry = {
   kind: 'frontTime' | 'noteCount';
   key: string;
-  member: Member;
+  member: MemberOverview;
   /** Milliseconds for frontTime, and a count for noteCount. */
   value: number;
   /** The value of the ranking's first entry. */
@@ -16,7 +16,7 @@ export type MemberEntry = {
 export type PairEntry = {
   kind: 'pair';
   key: string;
-  members: [Member, Member];
+  members: [MemberOverview, MemberOverview];
   durationMs: number;
 };
 
@@ -36,7 +36,7 @@ export type RankingName = keyof Rankings;
  */
 export const createRankings = (
   { frontTimes, coFrontPairs, memberNoteCounts }: Insights,
-  membersById: Map<string, Member>,
+  membersById: Map<string, MemberOverview>,
 ): Rankings => {
   const createMemberEntries = <Row extends { memberId: string }>(
     kind: MemberEntry['kind'],

@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import { getPurgeAt } from '@withal/core/database';
 import { archiveMember, restoreMember } from '@withal/core/members';
 import { getMemberTotals } from '@withal/core/sessions';
@@ -14,7 +14,7 @@ import type { ActionDialogOptions } from '../ui/ActionDialog';
 type ArchiveChoice = 'archive' | 'markDormant';
 
 type ArchiveMemberButtonProps = {
-  member: Member;
+  member: MemberOverview;
   hasUnsavedChanges: boolean;
   onArchived: () => void;
   onMarkDormant: () => void;

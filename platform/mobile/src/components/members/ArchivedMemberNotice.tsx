@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import { restoreMember } from '@withal/core/members';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
@@ -8,7 +8,7 @@ import { useDateFormatter, useMutation } from '../../hooks';
 import { showToast } from '../../lib/toasts';
 import { Button, Notice } from '../ui';
 
-type ArchivedMemberNoticeProps = { member: Member; purgeAt: number };
+type ArchivedMemberNoticeProps = { member: MemberOverview; purgeAt: number };
 
 export const ArchivedMemberNotice = ({
   member: { id, name },

@@ -1,11 +1,11 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import { resolveAvatarPath } from '@withal/core/members';
 import type { ReactElement } from 'react';
 import { useServices } from '../../hooks';
 import { Avatar } from '../ui';
 
 type MemberAvatarProps = {
-  member: Pick<Member, 'name' | 'color' | 'emoji' | 'avatarPath'>;
+  member: Pick<MemberOverview, 'name' | 'color' | 'emoji' | 'avatarPath'>;
   size: number;
 };
 

@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { useAccentColors } from '../../theme';
 import { Icon, PressableScale, Text } from '../ui';
 import { MemberAvatar } from './MemberAvatar';
 
-type MemberChipProps = { member: Member; onRemove: () => void };
+type MemberChipProps = { member: MemberOverview; onRemove: () => void };
 
 /** The whole chip calls onRemove, since the cross alone is too small to tap. */
 export const MemberChip = ({

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -12,7 +12,7 @@ import { HeaderGradient } from './HeaderGradient';
 // The scroll offset at which the profile's name leaves the viewport.
 const NAME_HIDDEN_OFFSET = 140;
 
-type MemberDetailLayoutProps = PropsWithChildren<{ member: Member }>;
+type MemberDetailLayoutProps = PropsWithChildren<{ member: MemberOverview }>;
 
 /** Scrolling past the profile hides the gradient and shows the name in the header. */
 export const MemberDetailLayout = ({

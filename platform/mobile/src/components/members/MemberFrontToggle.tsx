@@ -1,4 +1,4 @@
-import type { Member, Session } from '@withal/common';
+import type { MemberOverview, Session } from '@withal/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +8,10 @@ import { useAccentColors, useTheme } from '../../theme';
 import { useFrontingToggle } from '../fronting';
 import { Switch, Text } from '../ui';
 
-type MemberFrontToggleProps = { member: Member; openSession: Session | null };
+type MemberFrontToggleProps = {
+  member: MemberOverview;
+  openSession: Session | null;
+};
 
 export const MemberFrontToggle = ({
   member,

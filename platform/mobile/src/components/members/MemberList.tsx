@@ -1,6 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import type { Group, Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
+import type { GroupWithMembers } from '@withal/core/groups';
 import {
   buildMemberSections,
   type LastFronted,
@@ -19,9 +20,14 @@ import { MemberListRow } from './MemberListRow';
 
 type ListItem =
   | { type: 'dormantHeading' }
-  | { type: 'member'; member: Member; isFirst: boolean; isLast: boolean };
+  | {
+      type: 'member';
+      member: MemberOverview;
+      isFirst: boolean;
+      isLast: boolean;
+    };
 
-const toMemberItems = (members: Member[]): ListItem[] =>
+const toMemberItems = (members: MemberOverview[]): ListItem[] =>
   members.map((member, index) => ({
     type: 'member',
     member,
@@ -42,8 +48,8 @@ const getItemKey = (item: ListItem): string =>
   item.type === 'member' ? item.member.id : item.type;
 
 type MemberListProps = {
-  members: Member[];
-  groups: Group[];
+  members: MemberOverview[];
+  groups: GroupWithMembers[];
   lastFrontedByMemberId: Map<string, LastFronted>;
 };
 
@@ -70,7 +76,7 @@ export const MemberList = ({
       toListItems(
         buildMemberSections(members, lastFrontedByMemberId, {
           query,
-          groupId: selectedGroup?.id ?? null,
+          memberIds: selectedGroup?.memberIds ?? null,
           sortOrder,
         }),
       ),

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import type { LastFronted } from '@withal/core/members';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { LastFrontedTime } from './LastFrontedTime';
 import { MemberSummary } from './MemberSummary';
 
 type MemberListRowProps = {
-  member: Member;
+  member: MemberOverview;
   lastFronted: LastFronted | undefined;
 };
 

@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
@@ -6,7 +6,7 @@ import { CheckMark, Text } from '../ui';
 import { MemberSummary } from './MemberSummary';
 
 type MemberPickerRowProps = {
-  member: Member;
+  member: MemberOverview;
   role: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress: () => void;

@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLayoutMetrics } from '../../hooks';
@@ -6,7 +6,7 @@ import { Text } from '../ui';
 import { formatPronounsAndRole } from './formatPronounsAndRole';
 import { MemberAvatar } from './MemberAvatar';
 
-type MemberSummaryProps = PropsWithChildren<{ member: Member }>;
+type MemberSummaryProps = PropsWithChildren<{ member: MemberOverview }>;
 
 /** The avatar, name, pronouns and role of a list row. Children go below them. */
 export const MemberSummary = ({

@@ -1,5 +1,7 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 
 /** "they/them · Host", or an empty string when the member has neither. */
-export const formatPronounsAndRole = ({ pronouns, role }: Member): string =>
-  [pronouns, role].filter(Boolean).join(' · ');
+export const formatPronounsAndRole = ({
+  pronouns,
+  role,
+}: MemberOverview): string => [pronouns, role].filter(Boolean).join(' · ');

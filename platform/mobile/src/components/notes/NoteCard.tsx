@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Member, Note } from '@withal/common';
+import type { MemberOverview, Note } from '@withal/common';
 import { getExcerpt, parseSearchTerms } from '@withal/core/notes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ import { NoteTags } from './NoteTags';
 
 type NoteCardProps = AccessibilityProps & {
   note: Note;
-  membersById: Map<string, Member>;
+  membersById: Map<string, MemberOverview>;
   timeLabel: string;
   /** The card shows the part of the body that matches, and highlights it. */
   searchQuery?: string;

@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { ListSection } from '../ui';
@@ -9,7 +9,7 @@ import { NoteTimeField } from './NoteTimeField';
 
 type NoteDetailFieldsProps = {
   control: NoteFormApi['control'];
-  membersById: Map<string, Member>;
+  membersById: Map<string, MemberOverview>;
 };
 
 export const NoteDetailFields = ({

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions } from '@react-navigation/native';
-import type { Member, Note, NoteDraft } from '@withal/common';
+import type { MemberOverview, Note, NoteDraft } from '@withal/common';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -27,7 +27,7 @@ type NoteFormProps = {
   initialDraft: NoteDraft | null;
   /** The tags of a new note that has no draft. */
   initialMemberIds: string[];
-  membersById: Map<string, Member>;
+  membersById: Map<string, MemberOverview>;
 };
 
 export const NoteForm = ({

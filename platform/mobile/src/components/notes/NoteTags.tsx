@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +6,7 @@ import { Badge, Text } from '../ui';
 
 const MAX_VISIBLE_TAGS = 3;
 
-type NoteTagsProps = { members: Member[] };
+type NoteTagsProps = { members: MemberOverview[] };
 
 export const NoteTags = ({ members }: NoteTagsProps): ReactElement => {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -11,9 +11,9 @@ import { MemberSummary } from '../members/MemberSummary';
 import { Card, FieldError, Icon, IconCircle, Text } from '../ui';
 
 type RelationshipMembersFieldProps = {
-  member: Member;
+  member: MemberOverview;
   label: string;
-  otherMember: Member | undefined;
+  otherMember: MemberOverview | undefined;
   hasError: boolean;
   onChange: (otherMemberId: string) => void;
 };

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import type { RelatedMember } from '@withal/core/members';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -12,7 +12,7 @@ import { describeRelationship } from './relationshipLabels';
 import { RelationshipChip } from './RelationshipChip';
 
 type RelationshipSectionProps = {
-  member: Member;
+  member: MemberOverview;
   relatedMembers: RelatedMember[];
 };
 

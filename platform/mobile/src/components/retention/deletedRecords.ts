@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import type {
   DeletedNote,
   DeletedSession,
@@ -20,7 +20,7 @@ export type DeletedRecord = {
   name: string;
   detail: string;
   daysRemaining: number;
-  member?: Member;
+  member?: MemberOverview;
   color?: string;
 };
 
@@ -32,7 +32,7 @@ const getExcerpt = (body: string): string => {
 
 const toSessionRecord = (
   session: DeletedSession,
-  member: Member | undefined,
+  member: MemberOverview | undefined,
   formatter: DateFormatter,
 ): DeletedRecord => {
   const { id, startAt, endAt, daysRemaining } = session;
@@ -70,7 +70,7 @@ const toNoteRecord = (
 /** Flattens the lists in display order: members, groups, sessions, notes. */
 export const toDeletedRecords = (
   { members, groups, sessions, notes }: RecentlyDeleted,
-  membersById: Map<string, Member>,
+  membersById: Map<string, MemberOverview>,
   formatter: DateFormatter,
 ): DeletedRecord[] => [
   ...members.map((member): DeletedRecord => ({

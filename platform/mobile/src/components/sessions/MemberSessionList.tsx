@@ -1,4 +1,4 @@
-import type { Member, Session } from '@withal/common';
+import type { MemberOverview, Session } from '@withal/common';
 import { listMemberSessions } from '@withal/core/sessions';
 import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
@@ -25,7 +25,7 @@ const startsInSameMonth = (
 ): boolean =>
   other !== undefined && isSameMonth(session.startAt, other.startAt);
 
-type MemberSessionListProps = { member: Member };
+type MemberSessionListProps = { member: MemberOverview };
 
 /** Every session of the member, newest first, in one card per month. */
 export const MemberSessionList = ({

@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import { getMemberTotals } from '@withal/core/sessions';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { useAccentColors } from '../../theme';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { Text } from '../ui';
 
-type MemberSessionsHeaderProps = { member: Member };
+type MemberSessionsHeaderProps = { member: MemberOverview };
 
 export const MemberSessionsHeader = ({
   member,

@@ -1,4 +1,4 @@
-import type { Member, Session } from '@withal/common';
+import type { MemberOverview, Session } from '@withal/common';
 import {
   clipSessions,
   listSessionsInRange,
@@ -20,7 +20,7 @@ type SessionDayPreviewProps = {
   draft: SessionDraft;
   /** The session that the draft replaces. */
   storedSession: Session | null;
-  membersById: Map<string, Member>;
+  membersById: Map<string, MemberOverview>;
 };
 
 /** The day on which the draft starts: the draft in the first lane, then the other sessions. */

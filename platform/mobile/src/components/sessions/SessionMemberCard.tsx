@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -10,7 +10,7 @@ import { MemberAvatar } from '../members/MemberAvatar';
 import { Icon, IconCircle, Text } from '../ui';
 
 type SessionMemberCardProps = PropsWithChildren<{
-  member: Member | undefined;
+  member: MemberOverview | undefined;
   color: string;
   onChange: (memberId: string) => void;
 }>;

@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import {
   createSession,
   SessionValidationError,
@@ -19,7 +19,7 @@ import type { SessionDraft, SessionDraftState } from './useSessionDraft';
 type SessionSaveOptions = {
   /** Undefined for a new session. */
   sessionId: string | undefined;
-  member: Member | undefined;
+  member: MemberOverview | undefined;
   draftState: SessionDraftState;
   onSaved: () => void;
 };

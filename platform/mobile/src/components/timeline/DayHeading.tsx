@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import type { DayRow } from './timelineRows';
 
 type DayHeadingProps = {
   day: DayRow;
-  membersById: Map<string, Member>;
+  membersById: Map<string, MemberOverview>;
   hasChart: boolean;
 };
 

@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import type { TimelineEntry } from '@withal/core/timeline';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { SwipeToDelete } from './SwipeToDelete';
 
 type EntryRowProps = {
   entry: TimelineEntry;
-  membersById: Map<string, Member>;
+  membersById: Map<string, MemberOverview>;
   searchQuery?: string;
 };
 

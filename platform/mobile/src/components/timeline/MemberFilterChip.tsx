@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import {
 } from '../../stores/timelineStore';
 import { Chip } from '../ui';
 
-type MemberFilterChipProps = { membersById: Map<string, Member> };
+type MemberFilterChipProps = { membersById: Map<string, MemberOverview> };
 
 export const MemberFilterChip = ({
   membersById,

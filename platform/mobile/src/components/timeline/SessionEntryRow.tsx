@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import type { SessionEntry } from '@withal/core/timeline';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { Text } from '../ui';
 
 type SessionEntryRowProps = AccessibilityProps & {
   entry: SessionEntry;
-  membersById: Map<string, Member>;
+  membersById: Map<string, MemberOverview>;
 };
 
 export const SessionEntryRow = ({

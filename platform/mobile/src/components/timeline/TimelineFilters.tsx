@@ -1,4 +1,4 @@
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import type { TimelineType } from '@withal/core/timeline';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { TimelineSearchField } from './TimelineSearchField';
 
 const TYPES: TimelineType[] = ['all', 'notes', 'sessions'];
 
-type TimelineFiltersProps = { membersById: Map<string, Member> };
+type TimelineFiltersProps = { membersById: Map<string, MemberOverview> };
 
 export const TimelineFilters = ({
   membersById,

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import {
   getDayRange,
   listTimelinePage,
@@ -32,7 +32,7 @@ import { buildTimelineRows, getRowKey, type TimelineRow } from './timelineRows';
 type TimelineListProps = {
   /** Must be memoized: a new object restarts the list from the top. */
   filter: TimelineFilter;
-  membersById: Map<string, Member>;
+  membersById: Map<string, MemberOverview>;
   emptyState: ReactElement;
 };
 
