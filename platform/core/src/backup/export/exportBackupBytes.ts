@@ -1,5 +1,6 @@
 import type { CoreContext } from '../../services';
 import { getTotalRecordCount } from '../backup';
+import { concatenateBytes } from './chunks';
 import type { ExportOptions } from './exportBackup';
 import { serializeSnapshot } from './serializeSnapshot';
 import { readSnapshot } from './snapshot';
@@ -7,18 +8,6 @@ import { readSnapshot } from './snapshot';
 export type ExportBytesResult =
   | { status: 'exported'; bytes: Uint8Array; recordCount: number }
   | { status: 'tooLarge' };
-
-const concatenateBytes = (chunks: Uint8Array[]): Uint8Array => {
-  const bytes = new Uint8Array(
-    chunks.reduce((size, chunk) => size + chunk.length, 0),
-  );
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-};
 
 /**
  * Returns the backup as one file in memory, for Cloud Save. It stops at the

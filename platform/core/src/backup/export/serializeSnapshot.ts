@@ -4,6 +4,7 @@ import type { RecordType } from '@withal/common/backup';
 import type { FileStore } from '../../services';
 import { getTotalRecordCount } from '../backup';
 import { createProgressCounter, type ProgressOptions } from '../progress';
+import type { VolumeChunk } from './chunks';
 import {
   formatFooter,
   formatHeader,
@@ -14,9 +15,6 @@ import { generateRecordBatches, type RecordBatch } from './recordBatches';
 import type { Snapshot } from './snapshot';
 
 const MAX_FOOTER_BYTES = 256;
-
-/** Bytes to append to a volume. volumeIndex starts at 1. */
-type VolumeChunk = { volumeIndex: number; bytes: Uint8Array };
 
 type Volume = { index: number; size: number; openType: RecordType | null };
 

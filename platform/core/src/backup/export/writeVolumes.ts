@@ -1,6 +1,7 @@
 import { format } from 'date-fns';
 import type { FileEntry, FileStore } from '../../services';
 import type { ProgressOptions } from '../progress';
+import { combineChunks } from './chunks';
 import { serializeSnapshot } from './serializeSnapshot';
 import type { Snapshot } from './snapshot';
 
@@ -26,7 +27,7 @@ export const writeVolumes = async (
 
   await fileStore.createDirectory(outputDirectory);
   const chunks = serializeSnapshot(fileStore, snapshot, options);
-  for await (const { volumeIndex, bytes } of chunks) {
+  for await (const { volumeIndex, bytes } of combineChunks(chunks)) {
     const path = getTemporaryPath(volumeIndex);
     const size = volumeSizes.get(volumeIndex) ?? 0;
     if (size === 0) await fileStore.writeFile(path, bytes);
