@@ -11,14 +11,14 @@ export const DATA_SETS = {
     groupCount: 5,
     sessionCount: 5_000,
     noteCount: 1_000,
-    years: 2,
+    yearCount: 2,
   },
   large: {
     memberCount: 500,
     groupCount: 30,
     sessionCount: 100_000,
     noteCount: 20_000,
-    years: 10,
+    yearCount: 10,
   },
   /** The members of `large`, with the newest year of its history. */
   largeOneYear: {
@@ -26,7 +26,7 @@ export const DATA_SETS = {
     groupCount: 30,
     sessionCount: 10_000,
     noteCount: 2_000,
-    years: 1,
+    yearCount: 1,
   },
 } satisfies Record<string, DataSetSize>;
 

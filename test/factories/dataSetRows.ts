@@ -16,7 +16,7 @@ export type DataSetSize = {
   groupCount: number;
   sessionCount: number;
   noteCount: number;
-  years: number;
+  yearCount: number;
 };
 
 type RowOptions = DataSetSize & { seed: number; now: number };
@@ -29,8 +29,8 @@ const COLORS = Object.values(PALETTE);
 const COLOR_STRIDE = 5;
 const WEIGHTED_MOODS = [null, null, 1, 2, 2, 3, 3, 3, 4, 4, 4, 5] as const;
 
-const getHistoryMs = ({ years }: RowOptions) =>
-  Math.round(years * 365 * DAY_MS);
+const getHistoryMs = ({ yearCount }: RowOptions) =>
+  Math.round(yearCount * 365 * DAY_MS);
 
 const getColor = (index: number) =>
   COLORS[((index + 1) * COLOR_STRIDE) % COLORS.length];
@@ -209,7 +209,7 @@ const generateNoteMembers = (
 /**
  * Returns the rows by table name, referenced tables first and oldest row first.
  * History is generated backwards from `now`, so dividing sessionCount,
- * noteCount and years by one factor gives the newest part of the same history.
+ * noteCount and yearCount by one factor gives the newest part of the same history.
  */
 export const generateDataSetRows = (options: RowOptions) => {
   const members = generateMembers(options);

@@ -16,7 +16,7 @@ export const createLargestNoteFixture = async (context) => {
     memberCount: 499,
     sessionCount: 2_000,
     noteCount: 200,
-    years: 1,
+    yearCount: 1,
   });
   const member = await createMemberFixture(context, { name: LONG_NAME });
   await createSessionFixture(context, {

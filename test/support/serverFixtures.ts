@@ -21,7 +21,7 @@ export const skipWithoutPostgres = () => {
   }
 };
 
-export const waitUntil = (condition: () => boolean | Promise<boolean>) =>
+const waitUntil = (condition: () => boolean | Promise<boolean>) =>
   vi.waitUntil(condition, { timeout: 60_000 });
 
 /** Returns the URL of an empty database. */
