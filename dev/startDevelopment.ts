@@ -1,5 +1,8 @@
 import { spawn } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { startPreviewServer } from './server/startPreviewServer';
+
+if (existsSync('.env')) process.loadEnvFile();
 
 const HOST = '127.0.0.1';
 const previewPort = Number(process.env.PREVIEW_PORT ?? 8090);

@@ -42,5 +42,6 @@ export type MemberOverview = Pick<
   | 'emoji'
   | 'avatarPath'
   | 'isDormant'
+  | 'isDemo'
   | 'archivedAt'
 >;

@@ -1,10 +1,11 @@
 import { statSync } from 'node:fs';
+import { isDeepStrictEqual } from 'node:util';
 import { MAX_BACKUP_BYTES } from '@withal/common';
 import { addAvatars, dumpTables } from '@withal/test/factories/backupDevice';
 import { getValidBackup } from '@withal/test/factories/backupFile';
 import { DATA_SETS, insertDataSet } from '@withal/test/factories/dataSet';
 import { createTestContext } from '@withal/test/support/context';
-import isEqual from 'fast-deep-equal';
+
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import {
   exportBackup,
@@ -48,7 +49,7 @@ describe('ten years of 500 members with photos', () => {
     const expectedTables = await dumpTables(source, omittedColumns);
     const tables = await dumpTables(target, omittedColumns);
     const differingTables = Object.keys(tables).filter(
-      (table) => !isEqual(tables[table], expectedTables[table]),
+      (table) => !isDeepStrictEqual(tables[table], expectedTables[table]),
     );
     expect(differingTables).toEqual([]);
   });

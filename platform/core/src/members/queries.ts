@@ -24,14 +24,14 @@ const selectMembers = (database: Database) =>
 export const listMembers = async (database: Database): Promise<Member[]> =>
   (await selectMembers(database).execute()).map(toMember);
 
-/** Like listMembers, at half the cost. Most screens run it after every write. */
+/** A cheaper listMembers. Most screens run it after every write. */
 export const listMemberOverviews = async (
   database: Database,
 ): Promise<MemberOverview[]> => {
   const rows = await database
     .selectFrom('members')
     .select(['id', 'name', 'pronouns', 'role', 'color', 'emoji'])
-    .select(['avatarPath', 'isDormant', 'archivedAt'])
+    .select(['avatarPath', 'isDormant', 'isDemo', 'archivedAt'])
     .execute();
   return rows.map((row) => ({
     id: row.id,
@@ -43,6 +43,7 @@ export const listMemberOverviews = async (
     avatarPath: row.avatarPath,
     archivedAt: row.archivedAt,
     isDormant: row.isDormant === 1,
+    isDemo: row.isDemo === 1,
   }));
 };
 

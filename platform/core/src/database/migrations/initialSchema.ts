@@ -88,6 +88,7 @@ export const INITIAL_SCHEMA: Migration = [
   `CREATE INDEX sessionsByMemberEnd ON sessions (memberId, endAt) WHERE deletedAt IS NULL`,
   `CREATE INDEX sessionsByStart ON sessions (startAt, id) WHERE deletedAt IS NULL`,
   `CREATE INDEX sessionsByEnd ON sessions (endAt, id) WHERE deletedAt IS NULL`,
+  `CREATE INDEX sessionsDemo ON sessions (id) WHERE isDemo = 1`,
   `CREATE INDEX sessionsByPurge ON sessions (purgeAt) WHERE purgeAt IS NOT NULL`,
 
   `CREATE TABLE notes (

@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import type { Member } from '@withal/common';
+import type { MemberOverview } from '@withal/common';
 import type { GroupWithMembers } from '@withal/core/groups';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
@@ -11,7 +11,7 @@ import { Icon, PressableScale } from '../ui';
 import { GroupCard } from './GroupCard';
 import { GroupListEmptyState } from './GroupListEmptyState';
 
-type GroupListProps = { groups: GroupWithMembers[]; members: Member[] };
+type GroupListProps = { groups: GroupWithMembers[]; members: MemberOverview[] };
 
 export const GroupList = ({
   groups,
@@ -19,7 +19,7 @@ export const GroupList = ({
 }: GroupListProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const listRef = useRef<FlashListRef<Group>>(null);
+  const listRef = useRef<FlashListRef<GroupWithMembers>>(null);
   useScrollToTop(listRef);
   return (
     <>

@@ -1,6 +1,6 @@
 import {
   MAX_LENGTH,
-  type Member,
+  type MemberOverview,
   type Relationship,
   type RelationshipInput,
 } from '@withal/common';
@@ -21,8 +21,8 @@ import { RemoveRelationshipButton } from './RemoveRelationshipButton';
 import { useRelationshipForm } from './useRelationshipForm';
 
 type RelationshipFormProps = {
-  member: Member;
-  membersById: Map<string, Member>;
+  member: MemberOverview;
+  membersById: Map<string, MemberOverview>;
   /** Undefined for a new relationship. */
   relationship: Relationship | undefined;
   otherRelationships: Relationship[];

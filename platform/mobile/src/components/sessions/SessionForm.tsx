@@ -1,4 +1,4 @@
-import { PALETTE, type Member, type Session } from '@withal/common';
+import { PALETTE, type MemberOverview, type Session } from '@withal/common';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ type SessionFormProps = {
   /** Null for a new session. */
   session: Session | null;
   initialMemberId: string | null;
-  membersById: Map<string, Member>;
+  membersById: Map<string, MemberOverview>;
 };
 
 export const SessionForm = ({
