@@ -25,6 +25,6 @@ test('recovery screen', async ({ page, captureState }) => {
   await launchPreview(page);
   await setPreviewSetting(page, 'failingSql', 'user_version');
   await page.reload();
-  await page.getByText('Try again').waitFor();
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
   await captureState('recovery');
 });

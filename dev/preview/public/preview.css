@@ -52,5 +52,9 @@ textarea {
    display: none, a list would measure zero and lose its scroll offset. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+
+  &,
+  * {
+    visibility: hidden !important;
+  }
 }

@@ -5,7 +5,6 @@ import { addAvatars, dumpTables } from '@withal/test/factories/backupDevice';
 import { getValidBackup } from '@withal/test/factories/backupFile';
 import { DATA_SETS, insertDataSet } from '@withal/test/factories/dataSet';
 import { createTestContext } from '@withal/test/support/context';
-
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 import {
   exportBackup,

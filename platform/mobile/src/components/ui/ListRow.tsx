@@ -37,7 +37,7 @@ export const ListRow = ({
   );
   const content = (
     <>
-      {icon && (
+      {icon && !isLargeText && (
         <Icon
           icon={icon}
           token={isDestructive ? 'destructive' : 'foreground'}

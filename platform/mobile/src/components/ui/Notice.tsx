@@ -2,6 +2,7 @@ import { PALETTE } from '@withal/common';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useLayoutMetrics } from '../../hooks/useLayoutMetrics';
 import { useAccentColors } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -28,6 +29,7 @@ export const Notice = ({
   tone = 'neutral',
   action,
 }: NoticeProps): ReactElement => {
+  const { isLargeText } = useLayoutMetrics();
   const accent = useAccentColors(TONE_COLORS[tone]);
   return (
     <View
@@ -35,7 +37,7 @@ export const Notice = ({
       className="flex-row gap-3 rounded-card px-4 py-3.5"
       style={{ backgroundColor: accent.surface }}
     >
-      <Icon icon={icon} />
+      {!isLargeText && <Icon icon={icon} />}
       <View className="flex-1 gap-0.5">
         {title !== undefined && (
           <Text variant="label" className="font-semibold">
