@@ -10,6 +10,7 @@ import {
   pressControl,
   setPreviewSetting,
 } from '../browser/preview';
+import { insertDataSet } from '../factories/dataSet';
 import { createMemberFixture } from '../factories/members';
 import { LONG_NAME } from '../factories/text';
 
@@ -51,6 +52,13 @@ test('Home with long names', async ({ page, captureState }) => {
     await toggleFronting(context, member.id);
   });
   await captureState('home-long-names');
+});
+
+test('Home with 500 members', async ({ page, captureState }) => {
+  await launchPreview(page, (context) =>
+    insertDataSet(context, { memberCount: 500 }),
+  );
+  await captureState('home-500');
 });
 
 test('Home with only dormant members', async ({ page, captureState }) => {

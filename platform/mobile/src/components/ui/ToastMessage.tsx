@@ -20,7 +20,10 @@ export const ToastMessage = ({
         style={FLOATING_SHADOW}
       >
         {isError && <Icon icon={CircleAlert} token="primary-foreground" />}
-        <Text variant="label" className="flex-1 py-3 text-primary-foreground">
+        <Text
+          variant="control"
+          className="flex-1 py-3 font-medium text-primary-foreground"
+        >
           {message}
         </Text>
         {onUndo && (

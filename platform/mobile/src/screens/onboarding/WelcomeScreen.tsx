@@ -7,11 +7,12 @@ import { useBackupImport } from '../../components/backup';
 import { ScrollScreen } from '../../components/layout';
 import { SafetyNotice } from '../../components/settings/SafetyNotice';
 import { Button, Logo, Text } from '../../components/ui';
-import { useMutation } from '../../hooks';
+import { useLayoutMetrics, useMutation } from '../../hooks';
 
 export const WelcomeScreen = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isCompact } = useLayoutMetrics();
   const startImport = useBackupImport();
   const [loadDemo, isLoadingDemo] = useMutation(loadDemoData);
 
@@ -47,7 +48,7 @@ export const WelcomeScreen = (): ReactElement => {
   return (
     <ScrollScreen footer={footer}>
       <View className="grow items-center justify-center gap-2 pb-3">
-        <Logo size={124} />
+        <Logo size={isCompact ? 72 : 124} />
         <Text role="heading" variant="hero">
           {t('onboarding.appName')}
         </Text>
