@@ -142,7 +142,7 @@ it('keeps a copy whose manifest cannot be read at launch', async () => {
 
 describe.each(['replace', 'merge'])('when the copy fails before %s', (mode) => {
   const runFailingImport = async (context) => {
-    vi.spyOn(context.fileStore, 'appendFile').mockRejectedValue(
+    vi.spyOn(context.fileStore, 'moveFile').mockRejectedValue(
       new Error('ENOSPC'),
     );
     await expect(importBackupFile(context, otherFile, mode)).rejects.toThrow(

@@ -6,7 +6,7 @@ import { getInsights, INSIGHTS_DAY_COUNTS } from '.';
 import { listMembers } from '../members';
 
 const FIXTURE_DIRECTORY = new URL(
-  '@withal/test/fixtures/backup/',
+  '../../../../test/fixtures/backup/',
   import.meta.url,
 );
 

@@ -115,7 +115,7 @@ it.each([
 
 it('leaves no partial file after a failed write', async () => {
   const context = await createContext();
-  vi.spyOn(context.fileStore, 'appendFile').mockRejectedValue(
+  vi.spyOn(context.fileStore, 'moveFile').mockRejectedValue(
     new Error('ENOSPC'),
   );
 
