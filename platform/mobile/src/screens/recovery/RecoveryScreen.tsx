@@ -1,16 +1,16 @@
 import { PALETTE } from '@withal/common';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '../../components/layout';
-import { Button, EmptyState, IconCircle, Notice } from '../../components/ui';
+import { Button, Card, EmptyState, IconCircle } from '../../components/ui';
 
 export type RecoveryReason =
   'unreadableDatabase' | 'newerDatabase' | 'renderError';
 
 type RecoveryScreenProps = { reason: RecoveryReason; onRetry: () => void };
 
+/** Calls no service, since a failing one may be the reason that it is shown. */
 export const RecoveryScreen = ({
   reason,
   onRetry,
@@ -27,11 +27,11 @@ export const RecoveryScreen = ({
         title={t(`recovery.${reason}.title`)}
         message={t(`recovery.${reason}.message`)}
       />
-      <Notice
-        tone="warning"
-        icon={TriangleAlert}
-        message={t('recovery.keepInstalled')}
-      />
+      <Card>
+        <Text variant="label" className="text-center">
+          {t('recovery.keepInstalled')}
+        </Text>
+      </Card>
     </ScrollScreen>
   );
 };
