@@ -3,7 +3,13 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '../../components/layout';
-import { Button, Card, EmptyState, IconCircle } from '../../components/ui';
+import {
+  Button,
+  Card,
+  EmptyState,
+  IconCircle,
+  Text,
+} from '../../components/ui';
 
 export type RecoveryReason =
   'unreadableDatabase' | 'newerDatabase' | 'renderError';
