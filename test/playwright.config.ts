@@ -10,7 +10,6 @@ export default defineConfig({
   outputDir: '../test-results',
   forbidOnly: !!process.env.CI,
   fullyParallel: true,
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 300_000,
   expect: { timeout: STEP_TIMEOUT_MS },
