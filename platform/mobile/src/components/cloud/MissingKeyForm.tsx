@@ -14,9 +14,9 @@ import { Button, Text } from '../ui';
 import { BackupIdCard } from './BackupIdCard';
 import { CloudFailureNotice } from './CloudFailureNotice';
 import { ForgetActions } from './ForgetActions';
+import { RecoveryCodeField } from './RecoveryCodeField';
 import { TransferProgress } from './TransferProgress';
 import { useCloudTransfer } from './useCloudTransfer';
-import { VerbatimField } from './VerbatimField';
 
 const formSchema = z.object({ keyHex: recoveryCodeInputSchema });
 
@@ -50,14 +50,10 @@ export const MissingKeyForm = ({
         message={t('cloud.errors.keyMissing.message')}
       />
       {failure && <CloudFailureNotice failure={failure} />}
-      <VerbatimField
+      <RecoveryCodeField
         control={form.control}
         name="keyHex"
-        label={t('cloud.recoveryCode.label')}
-        placeholder={t('cloud.recoveryCode.placeholder')}
-        multiline
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
+        onSubmit={submitForm}
       />
       <Button label={t('cloud.missingKey.submit')} onPress={submitForm} />
       <Text variant="caption" className="pb-2 text-center">

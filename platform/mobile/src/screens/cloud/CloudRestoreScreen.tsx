@@ -11,6 +11,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { CloudFailureNotice } from '../../components/cloud/CloudFailureNotice';
+import { RecoveryCodeField } from '../../components/cloud/RecoveryCodeField';
 import { ServerUrlField } from '../../components/cloud/ServerUrlField';
 import { TransferProgress } from '../../components/cloud/TransferProgress';
 import { useCloudRestore } from '../../components/cloud/useCloudRestore';
@@ -70,14 +71,10 @@ export const CloudRestoreScreen = (): ReactElement => {
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('keyHex')}
       />
-      <VerbatimField
+      <RecoveryCodeField
         control={form.control}
         name="keyHex"
-        label={t('cloud.recoveryCode.label')}
-        placeholder={t('cloud.recoveryCode.placeholder')}
-        multiline
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
+        onSubmit={submitForm}
       />
       <ServerUrlField
         control={form.control}
